@@ -1,0 +1,33 @@
+import { useColorScheme } from 'react-native';
+import { DARK, LIGHT, type Palette } from './palette.ts';
+
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+export const RADIUS = { cover: 6, field: 16, card: 24, pill: 999 } as const;
+export const TOUCH = { adult: 48, child: 64 } as const;
+
+export const FONT = {
+  regular: 'Nunito_600SemiBold',
+  bold: 'Nunito_800ExtraBold',
+  serif: 'Literata_400Regular',
+  serifBold: 'Literata_600SemiBold',
+} as const;
+
+export const TYPE = {
+  timer: { fontFamily: FONT.bold, fontSize: 56, lineHeight: 68 },
+  title: { fontFamily: FONT.serifBold, fontSize: 28, lineHeight: 36 },
+  heading: { fontFamily: FONT.serifBold, fontSize: 22, lineHeight: 30 },
+  figure: { fontFamily: FONT.bold, fontSize: 22, lineHeight: 28 },
+  excerpt: { fontFamily: FONT.serif, fontSize: 19, lineHeight: 29 },
+  body: { fontFamily: FONT.regular, fontSize: 17, lineHeight: 24 },
+  strong: { fontFamily: FONT.bold, fontSize: 17, lineHeight: 24 },
+  caption: { fontFamily: FONT.regular, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: FONT.bold, fontSize: 14, lineHeight: 20 },
+} as const;
+
+export function useIsDark(): boolean {
+  return useColorScheme() === 'dark';
+}
+
+export function useColors(): Palette {
+  return useIsDark() ? DARK : LIGHT;
+}
