@@ -1,0 +1,36 @@
+import { deleteDocument } from '@journal/domain/sync/changes';
+import type { SyncedDocument } from '@journal/domain/sync/envelope';
+import { parseDocument, readDocuments } from './documents.ts';
+import { markPending } from './outbox.ts';
+import type { Store } from './store.ts';
+import type { Database } from './tables.ts';
+
+export type Refusal = { document: SyncedDocument; reason: string; serverCopy: SyncedDocument | null };
+
+export async function listRefusals(db: Database): Promise<Refusal[]> {
+  const rows = await db
+    .selectFrom('outbox')
+    .innerJoin('documents', 'documents.id', 'outbox.id')
+    .select(['body', 'refusal', 'serverCopy'])
+    .where('refusal', 'is not', null)
+    .$narrowType<{ refusal: string }>()
+    .execute();
+
+  return rows.map(({ body, refusal, serverCopy }) => ({
+    document: parseDocument(body),
+    reason: refusal,
+    serverCopy: serverCopy === null ? null : parseDocument(serverCopy),
+  }));
+}
+
+/** Goes back to the server's copy. What the server never had is deleted. */
+export function discardRefused(store: Store, id: string): Promise<void> {
+  return store.transact('local', async ({ db, storeDocuments }) => {
+    const refusal = (await listRefusals(db)).find(({ document }) => document.id === id);
+    if (!refusal) return;
+
+    const replacement = refusal.serverCopy ?? deleteDocument(refusal.document, refusal.document.stamp);
+    await storeDocuments([replacement], await readDocuments(db, [id]));
+    await markPending(db, [id]);
+  });
+}

@@ -1,0 +1,28 @@
+import type { SyncedDocument } from '@journal/domain/sync/envelope';
+import { storeDocuments } from './documents.ts';
+import { writeSetting, type Setting } from './settings.ts';
+import type { Database } from './tables.ts';
+
+/** What one commit changed. `local` is this phone's user at work, and `server` is sync. */
+export type Change = { source: 'local' | 'server'; documents: SyncedDocument[]; settingKeys: string[] };
+
+export type Transaction = {
+  db: Database;
+  storeDocuments: (documents: SyncedDocument[], stored: ReadonlyMap<string, SyncedDocument>) => Promise<void>;
+  saveSetting: <Value>(setting: Setting<Value>, value: NoInfer<Value>) => Promise<void>;
+};
+
+/** Notes in `change` what is written through it. */
+export function recordingTransaction(db: Database, change: Change): Transaction {
+  return {
+    db,
+    async storeDocuments(documents, stored) {
+      await storeDocuments(db, documents, stored);
+      for (const document of documents) change.documents.push(document);
+    },
+    async saveSetting(setting, value) {
+      await writeSetting(db, setting, value);
+      change.settingKeys.push(setting.key);
+    },
+  };
+}

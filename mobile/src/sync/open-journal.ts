@@ -1,0 +1,30 @@
+import type { Family } from '@journal/domain/api/families';
+import { countUnsent } from '../store/outbox.ts';
+import { databaseFileOf, openStore, type Store, type StoreServices } from '../store/store.ts';
+import type { Api } from './api.ts';
+import { createSync, type Sync, type SyncServices } from './sync.ts';
+
+/** What becomes of the phone's copy of the journal when it is closed. */
+export type Disposal = 'keep' | 'erase' | 'erase-unless-unsent';
+
+/** A family's store, with its sync running. */
+export type OpenJournal = { store: Store; sync: Sync; close: (disposal: Disposal) => Promise<void> };
+
+export type JournalServices = StoreServices & SyncServices;
+
+export async function openJournal(services: JournalServices, family: Family, api: Api): Promise<OpenJournal> {
+  const store = await openStore(services, family.id);
+  const sync = createSync(services, store, api);
+  sync.start();
+
+  async function close(disposal: Disposal): Promise<void> {
+    await sync.stop();
+    const isErased =
+      disposal === 'erase' || (disposal === 'erase-unless-unsent' && (await countUnsent(store.db)) === 0);
+
+    await store.close();
+    if (isErased) await services.databases.remove(databaseFileOf(family.id));
+  }
+
+  return { store, sync, close };
+}
