@@ -1,0 +1,49 @@
+import android from 'jest-expo/android/jest-preset.js';
+import ios from 'jest-expo/ios/jest-preset.js';
+
+const SOURCE_FILES = '\\.[jt]sx?$';
+
+/** Packages that ship ES modules, Flow or TypeScript. Each entry matches the start of a package's name. */
+const PACKAGES_TO_TRANSFORM = [
+  '@?expo',
+  '@?react-native',
+  '@sentry/react-native',
+  '@shopify/',
+  'd3-',
+  'ensure-string',
+  'internmap',
+  'kysely',
+  'phosphor-react-native',
+  'standard-navigation',
+  'victory-native',
+];
+
+function phone(platform, { watchPlugins, passWithNoTests, ...preset }) {
+  const { [SOURCE_FILES]: babel, ...assetTransforms } = preset.transform;
+
+  return {
+    ...preset,
+    // Projects with the same id share their transformed files.
+    id: `journal-${platform}`,
+    roots: ['<rootDir>/mobile', '<rootDir>/domain', '<rootDir>/e2e'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    testEnvironment: '<rootDir>/mobile/test/jest/environment.cjs',
+    transform: { ...assetTransforms, '\\.(m?js|jsx|tsx?)$': ['<rootDir>/mobile/test/jest/transformer.cjs', babel[1]] },
+    transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`],
+    setupFiles: [...preset.setupFiles, '<rootDir>/mobile/test/jest/libraries.ts'],
+    setupFilesAfterEnv: ['<rootDir>/mobile/test/jest/fail-on-console.ts', '<rootDir>/mobile/test/jest/waiting.ts'],
+  };
+}
+
+// Jest runs the screens: every *.test.tsx. Vitest runs what needs no React Native: every *.test.ts.
+export default {
+  testTimeout: 120_000,
+  projects: Object.entries({ ios, android }).flatMap(([platform, preset]) => [
+    { ...phone(platform, preset), displayName: platform, testMatch: ['<rootDir>/mobile/**/*.test.tsx'] },
+    {
+      ...phone(platform, preset),
+      displayName: `${platform}-acceptance`,
+      testMatch: ['<rootDir>/e2e/acceptance/**/*.test.tsx'],
+    },
+  ]),
+};
