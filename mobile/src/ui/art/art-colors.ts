@@ -4,6 +4,10 @@ export type Scheme = (typeof SCHEMES)[number];
 /** The paint box. Drawings name a paint, and the scheme decides whether daylight or lamplight falls on it. */
 export const PAINTS = {
   sky: { light: '#F7EACB', dark: '#2D2833' },
+  openSky: { light: '#FDF6E3', dark: '#1C2338' },
+  hillFar: { light: '#E8E6B9', dark: '#2B3344' },
+  hill: { light: '#D3DEA6', dark: '#2E4046' },
+  wall: { light: '#E6F1EE', dark: '#1F2B2C' },
   shadow: { light: '#E6D2A8', dark: '#1F1B24' },
   paper: { light: '#FFFDF8', dark: '#E6D7C0' },
   paperShade: { light: '#E8D8BA', dark: '#C0AD8F' },

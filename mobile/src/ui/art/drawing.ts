@@ -45,6 +45,11 @@ export function place(placement: Placement, ...parts: Part[]): Group {
   return { ...placement, parts };
 }
 
+/** The parts, and their mirror image. */
+export function onBothSides(...parts: Part[]): Part[] {
+  return [...parts, place({ mirror: true }, ...parts)];
+}
+
 export function isGroup(part: Part): part is Group {
   return 'parts' in part;
 }

@@ -1,5 +1,5 @@
 import type { Paint } from '../art-colors.ts';
-import { fill, line, place, type Group, type Placement } from '../drawing.ts';
+import { fill, line, onBothSides, place, type Group, type Placement } from '../drawing.ts';
 import { box } from './paths.ts';
 
 /** Lies open, 140 units wide, with the foot of its spine on the origin. */
@@ -10,7 +10,7 @@ export function openBook(at: Placement, cover: Paint): Group {
     fill('paper', 'M0 -27C14 -39 36 -39 56 -35L63 -11C38 -16 14 -14 0.6 -3Z'),
     line('paperShade', 1.5, 'M10 -26Q26 -34 49 -29.5M10.5 -20.5Q27 -28.5 51 -24M11 -15Q22 -21 38 -20.3'),
   ];
-  return place(at, ...half, place({ mirror: true }, ...half));
+  return place(at, ...onBothSides(...half));
 }
 
 /** Lies flat with its spine towards us, 14 units thick, centred above the origin. */
@@ -21,4 +21,9 @@ export function lyingBook(at: Placement, length: number, cover: Paint): Group {
     fill(cover, box(-end, -14, length, 14, 3)),
     line('honeyPale', 1.5, `M${6 - end} -11.5v9M${end - 6} -11.5v9M${-end / 3} -7H${end / 3}`),
   );
+}
+
+/** Stands on the origin, 14 units thick. */
+export function standingBook(at: Placement, height: number, cover: Paint): Group {
+  return place(at, lyingBook({ x: -7, y: -height / 2, rotate: 90 }, height, cover));
 }

@@ -1,7 +1,7 @@
 // Each motif stands on its origin, so that it is placed by its foot and grows from there.
 import type { Paint } from '../art-colors.ts';
 import { fill, line, place, type Group, type Placement } from '../drawing.ts';
-import { circle, oval, puff } from './paths.ts';
+import { circle, oval } from './paths.ts';
 
 export const LEAF_OUTLINE = 'M0 0C-16 -6 -17 -27 0 -42C17 -27 16 -6 0 0Z';
 
@@ -21,7 +21,6 @@ export function flower(at: Placement, petals: Paint): Group {
     fill('leaf', 'M-1 -2Q0 -9 7 -9Q6 -2 -1 -2Z'),
     fill(
       petals,
-      puff(0, -18, 4.2, 4.2, 5),
       circle(0, -22, 2.9),
       circle(3.8, -19.2, 2.9),
       circle(2.4, -14.8, 2.9),
@@ -82,6 +81,7 @@ export function butterfly(at: Placement): Group {
     fill('honey', oval(-4, 3.5, 3.8, 3.6), oval(4, 3.5, 3.8, 3.6)),
     fill('clay', 'M0 1C-14 3 -12 -15 0 -2C12 -15 14 3 0 1Z'),
     line('woodDeep', 1.6, 'M0 -4V5'),
+    line('woodDeep', 0.5, 'M0 -4Q-0.5 -7.5 -2.5 -9M0 -4Q0.5 -7.5 2.5 -9'),
   );
 }
 

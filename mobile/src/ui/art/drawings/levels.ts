@@ -8,6 +8,8 @@ import { fruitTree, pine, roundTree } from './trees.ts';
 const SKY = place(
   {},
   fill('sky', circle(100, 104, 92)),
+  fill('hillFar', 'M60 156C100 134 142 110 189.9 123.500A92 92 0 0 1 173 160Z'),
+  fill('hill', 'M11.7 130C50 118 86 138 140 156L27 160A92 92 0 0 1 11.7 130Z'),
   place(
     { only: 'dark' },
     fill(
@@ -57,8 +59,8 @@ function scene(...parts: Part[]): Drawing {
 }
 
 const SEED = scene(
-  sunOrMoon({ x: 64, y: 54 }),
-  cloud({ x: 38, y: 108, scale: 0.9, only: 'light' }),
+  sunOrMoon({ x: 76, y: 48 }),
+  cloud({ x: 42, y: 96, scale: 0.9, only: 'light' }),
   place(
     { x: 101, y: 158, rotate: -7, growsAtMs: 0 },
     fill('wood', 'M4 -80C14 -64 34 -52 34 -28C34 -8 18 2 0 2S-34 -8 -34 -28C-34 -56 -6 -62 4 -80Z'),
@@ -94,8 +96,7 @@ const SPROUT = scene(
 );
 
 const SAPLING = scene(
-  cloud({ x: 50, y: 62, scale: 0.85, only: 'light' }),
-  cloud({ x: 166, y: 128, scale: 0.7, mirror: true, only: 'light' }),
+  cloud({ x: 36, y: 90, scale: 0.75, only: 'light' }),
   SOIL,
   roots(0.85),
   GRASS,
@@ -128,7 +129,7 @@ const FOREST = scene(
   SOIL,
   roots(1.08),
   GRASS,
-  pine({ x: 100, y: 151, scale: 1.03, growsAtMs: 0 }),
+  pine({ x: 100, y: 151, growsAtMs: 0 }),
   roundTree({ x: 48, y: 156, rotate: -5, scale: 1.1, growsAtMs: 150 }, 'leafLight', 'leaf', 'leafPale'),
   roundTree({ x: 153, y: 156, rotate: 5, scale: 1.04, growsAtMs: 280 }, 'honey', 'honeyDeep', 'honeyPale'),
   toadstool({ x: 75, y: 155, growsAtMs: 440 }),

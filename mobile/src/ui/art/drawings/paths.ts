@@ -34,13 +34,21 @@ export function star(x: number, y: number, radius: number): string {
   return `M${corners.join('L')}Z`;
 }
 
-/** An oval with a scalloped edge: a treetop, a flower or a rosette. */
+/** An oval with a scalloped edge: a treetop or a rosette. */
 export function puff(x: number, y: number, radiusX: number, radiusY: number, scallops: number): string {
   const bulge = (((radiusX + radiusY) * 1.85) / scallops).toFixed(2);
   const corners = Array.from({ length: scallops + 1 }, (_, index) =>
     pointOnOval(x, y, radiusX, radiusY, (index + 0.5) / scallops),
   );
   return `M${corners.join(`A${bulge} ${bulge} 0 0 1 `)}Z`;
+}
+
+export function dashedRing(radius: number, dashes: number): string {
+  const point = (dash: number): string => pointOnOval(0, 0, radius, radius, dash / dashes);
+  return Array.from(
+    { length: dashes },
+    (_, dash) => `M${point(dash)}A${radius} ${radius} 0 0 1 ${point(dash + 0.5)}`,
+  ).join('');
 }
 
 /** `turns` counts clockwise from the top. */

@@ -7,7 +7,7 @@ const BACKDROP = fill(
 );
 const STARS = place(
   { only: 'dark' },
-  fill('honeyPale', sparkle(42, 72, 4), circle(62, 42, 1.1), circle(206, 90, 1.1), circle(166, 28, 0.9)),
+  fill('honeyPale', sparkle(42, 72, 4), circle(62, 42, 1.1), circle(204, 70, 1.1), circle(166, 28, 0.9)),
 );
 
 export const FLOOR_SHADOW = fill('shadow', oval(121, 151, 66, 6));

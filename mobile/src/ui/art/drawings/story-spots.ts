@@ -8,8 +8,8 @@ import { FLOOR_SHADOW, spotScene } from './spot-scene.ts';
 import { fruitTree } from './trees.ts';
 
 export const WELCOME = spotScene(
-  sunOrMoon({ x: 194, y: 66, scale: 0.8 }),
-  cloud({ x: 46, y: 92, scale: 0.85, only: 'light' }),
+  sunOrMoon({ x: 199, y: 96, scale: 0.7 }),
+  cloud({ x: 45, y: 103, scale: 0.8, only: 'light' }),
   flower({ x: 70, y: 132, rotate: -10 }, 'plum'),
   tuft({ x: 86, y: 130 }),
   tuft({ x: 148, y: 131, scale: 0.8 }, 'leafLight'),
@@ -38,7 +38,9 @@ export const FAMILY = spotScene(
   fill('shadow', oval(121, 152, 72, 7)),
   bear({ x: 80, y: 150, rotate: 5, scale: 1.08 }, 'wood', 'blue'),
   bear({ x: 162, y: 150, rotate: -6 }, 'woodPale', 'clay'),
-  bear({ x: 121, y: 156, scale: 0.74 }, 'honeyDeep', 'honey'),
+  bear({ x: 121, y: 152, scale: 0.7 }, 'honeyDeep', 'honey'),
+  line('blueDeep', 16, 'M59 108Q54 134 78 138'),
+  line('clayDeep', 15, 'M181 111Q186 134 164 138'),
   place(
     { x: 121, y: 158 },
     fill('paper', 'M0 -32Q14 -43 31 -40V-10H-31V-40Q-14 -43 0 -32Z'),
@@ -103,9 +105,9 @@ export const SHELF = spotScene(
 );
 
 export const PREMIUM = spotScene(
-  fill('leafLight', 'M48 148C84 132 164 130 196 146C178 162 152 170 122 170C92 170 66 163 48 148Z'),
+  fill('leafLight', 'M50 151C84 132 164 130 196 150C179 165 153 171 122 171C92 171 67 164 50 151Z'),
   place(
-    { x: 80, y: 66, rotate: 22 },
+    { x: 84, y: 58, rotate: 38 },
     line('honeyDeep', 5, 'M-20 -12C-46 -18 -46 18 -22 16'),
     fill('honeyDeep', 'M20 6L46 -20L50 -16L22 20Z', 'M41 -20L48 -32L61 -17L48 -12Z'),
     fill('honey', 'M-20 -22H20L25 20Q25 26 19 26H-19Q-25 26 -25 20Z'),
@@ -114,12 +116,13 @@ export const PREMIUM = spotScene(
   ),
   fill(
     'honey',
-    star(156, 72, 5),
-    star(148, 90, 4),
-    star(174, 84, 4),
-    sparkle(163, 96, 5),
-    sparkle(186, 100, 5),
-    sparkle(176, 52, 7),
+    star(162, 84, 5),
+    star(146, 97, 4),
+    star(181, 96, 4.5),
+    sparkle(165, 103, 5),
+    sparkle(180, 76, 4),
+    sparkle(194, 112, 4),
+    sparkle(166, 48, 7),
   ),
   flower({ x: 84, y: 150, rotate: -8, scale: 1.2 }, 'paper'),
   flower({ x: 108, y: 152, rotate: -4, scale: 1.6 }, 'plum'),

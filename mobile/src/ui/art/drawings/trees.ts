@@ -25,7 +25,7 @@ function bough(at: Placement, paint: Paint, highlight: Paint): Group {
 export function fruitTree(at: Placement, fruit: Paint): Group {
   return place(
     at,
-    place({ y: -50, growsAtMs: 120 }, fill('leafDeep', puff(0, -38, 61, 42, 13))),
+    place({ y: -50, growsAtMs: 120 }, fill('leafDeep', puff(0, -36, 61, 40, 14))),
     fill(
       'wood',
       'M-19 2C-8 -3 -7 -18 -8 -36C-10 -48 -22 -56 -33 -68L-28 -72C-20 -63 -11 -58 -5 -53L-4 -92H3L5 -56C13 -61 21 -66 28 -74L32 -70C22 -57 10 -50 9 -38C8 -18 9 -3 20 2Q10 4 4 1Q0 5 -5 1Q-11 4 -19 2Z',

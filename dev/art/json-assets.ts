@@ -1,0 +1,24 @@
+import { SCHEMES } from '../../mobile/src/ui/art/art-colors.ts';
+import { BADGE_KINDS, BADGE_RANKS, badgeDrawing } from '../../mobile/src/ui/art/drawings/badges.ts';
+import { LEVEL_DRAWINGS } from '../../mobile/src/ui/art/drawings/levels.ts';
+import { animalPaths } from './animals.ts';
+import { toLottie } from './to-lottie.ts';
+
+interface JsonAsset {
+  file: string;
+  content: object;
+}
+
+export const ASSETS_FOLDER = new URL('../../mobile/assets/', import.meta.url);
+
+export function jsonAssets(): JsonAsset[] {
+  const levels = Object.entries(LEVEL_DRAWINGS).map(([level, drawing]) => ({ name: level.toLowerCase(), drawing }));
+  const badges = BADGE_KINDS.flatMap((kind) =>
+    BADGE_RANKS.map((rank) => ({ name: `${kind}-${rank}`, drawing: badgeDrawing(kind, rank, true) })),
+  );
+  const animations = [...levels, ...badges].flatMap(({ name, drawing }) =>
+    SCHEMES.map((scheme) => ({ file: `lottie/${name}-${scheme}.json`, content: toLottie(drawing, scheme) })),
+  );
+
+  return [{ file: 'animals.json', content: animalPaths() }, ...animations];
+}
