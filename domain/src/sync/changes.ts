@@ -1,10 +1,13 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { groupOf, stampOf, type Envelope, type Fields, type SyncedDocument } from './envelope.ts';
+import { fieldsOf, groupOf, stampOf, type Envelope, type Fields, type SyncedDocument } from './envelope.ts';
 
 type Identity = Pick<Envelope, 'id' | 'type' | 'familyId'>;
 
 /** Give this as `nowMs` for a change that the app makes by itself: whatever a person chose meanwhile then wins. */
 export const YIELDING_STAMP = 0;
+
+/** However slow its clock, a person's edit moves a stamp further than a run of automatic ones, which add one each. */
+const LEAST_CHOSEN_STEP_MS = 10;
 
 /** Makes the document exist with these fields: it is created, edited, or written afresh over its tombstone. */
 export function putDocument(
@@ -16,7 +19,7 @@ export function putDocument(
   if (current && !current.deleted) return editDocument(current, fields, nowMs);
 
   const generation = current ? current.generation + 1 : 0;
-  const filled = Object.entries(fields).filter(([, value]) => value !== undefined && value !== null);
+  const filled = Object.entries(fieldsOf(fields)).filter(([, value]) => value !== undefined && value !== null);
   return { id, type, familyId, generation, stamp: nowMs, ...Object.fromEntries(filled) };
 }
 
@@ -25,16 +28,17 @@ export function putDocument(
  * edit of a tombstone, returns the very same object.
  */
 export function editDocument(document: SyncedDocument, changes: Fields, nowMs: number): SyncedDocument {
-  const changedNames = Object.keys(changes).filter(
+  const changedNames = Object.keys(fieldsOf(changes)).filter(
     (name) => changes[name] !== undefined && !isEqual(changes[name], document[name] ?? null),
   );
   if (document.deleted || changedNames.length === 0) return document;
 
+  const stepMs = nowMs === YIELDING_STAMP ? 1 : LEAST_CHOSEN_STEP_MS;
   const stamps = { ...document.stamps };
   const edited: SyncedDocument = { ...document, stamps };
   for (const name of changedNames.flatMap(groupOf)) {
     edited[name] = changes[name] === undefined ? (document[name] ?? null) : changes[name];
-    stamps[name] = Math.max(nowMs, stampOf(document, name) + 1, document.stamp + 1);
+    stamps[name] = Math.max(nowMs, stampOf(document, name) + stepMs, document.stamp + stepMs);
   }
   return edited;
 }

@@ -32,7 +32,7 @@ const FIELD_GROUPS = [
   ['startDate', 'endDate'],
 ];
 
-export function fieldsOf(document: SyncedDocument): Fields {
+export function fieldsOf(document: Fields): Fields {
   return Object.fromEntries(Object.entries(document).filter(([name]) => !ENVELOPE_KEYS.has(name)));
 }
 

@@ -28,9 +28,9 @@ function mergeFields(a: SyncedDocument, b: SyncedDocument): SyncedDocument {
 
 /** The later stamp wins, and then the smaller value. A badge keeps the earlier date, whenever that was written. */
 function winnerOf(fieldName: string, a: SyncedDocument, b: SyncedDocument): SyncedDocument {
-  const isBadgeDate = a.type === 'badge' && fieldName === 'earnedAt';
+  const badgeDatesDiffer = a.type === 'badge' && fieldName === 'earnedAt' && a.earnedAt !== b.earnedAt;
   const lead = stampOf(a, fieldName) - stampOf(b, fieldName);
-  if (lead !== 0 && !isBadgeDate) return lead > 0 ? a : b;
+  if (lead !== 0 && !badgeDatesDiffer) return lead > 0 ? a : b;
 
   return valuesAsText(a, fieldName) <= valuesAsText(b, fieldName) ? a : b;
 }
