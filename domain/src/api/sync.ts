@@ -58,3 +58,6 @@ export const pullReplySchema = z.object({
   serverTimeMs: z.int(),
 });
 export type PullReply = z.infer<typeof pullReplySchema>;
+
+/** The photos that the family's documents name and the server does not have. */
+export const missingPhotosReplySchema = z.object({ keys: z.array(z.string()) });
