@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import type { Context } from '../context.ts';
+import type { Db, DbTransaction } from '../db/database.ts';
+import { ApiError } from '../http/api-error.ts';
+import type { App } from '../http/app.ts';
+import { lockFamily, type FamilyRow } from './family.ts';
+
+/** A signed-in adult, and the family that they are in. */
+export interface Caller {
+  accountId: string;
+  familyId: string;
+}
+
+const paramsSchema = z.object({ familyId: z.uuid().toLowerCase() });
+
+export function familyAccessLost(): ApiError {
+  return new ApiError('family-access-lost', 'Access to family lost');
+}
+
+/** Every route of `scope` then needs its account to be in the family that the path names. */
+export function requireFamilyAccess(scope: App, { db }: Context): void {
+  scope.decorateRequest('caller');
+  scope.addHook('preParsing', async (request) => {
+    const params = paramsSchema.safeParse(request.params);
+    if (!params.success) throw familyAccessLost();
+
+    request.caller = { accountId: request.accountId, familyId: params.data.familyId };
+    await assertInFamily(db, request.caller);
+  });
+}
+
+/** Checks access again under the lock, since the caller may have been removed while their request was on its way. */
+export async function lockFamilyOf(trx: DbTransaction, caller: Caller): Promise<FamilyRow> {
+  const family = await lockFamily(trx, caller.familyId);
+  if (!family) throw familyAccessLost();
+
+  await assertInFamily(trx, caller);
+  return family;
+}
+
+/** `action` ends the sentence "Only the family's owner can…". */
+export function assertOwner(family: { ownerUserId: string }, caller: Caller, action: string): void {
+  if (family.ownerUserId !== caller.accountId) {
+    throw new ApiError('owner-only', `Only the family’s owner can ${action}.`);
+  }
+}
+
+async function assertInFamily(db: Db, { accountId, familyId }: Caller): Promise<void> {
+  await db
+    .selectFrom('adults')
+    .select('accountId')
+    .where((eb) => eb.and({ accountId, familyId }))
+    .executeTakeFirstOrThrow(() => familyAccessLost());
+}

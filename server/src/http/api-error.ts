@@ -1,0 +1,11 @@
+import type { ErrorCode } from '@journal/domain/api/errors';
+
+/** A refusal. The phone shows `message`, so it is written for a parent. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.code = code;
+  }
+}

@@ -1,0 +1,12 @@
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  replyTo?: string;
+  messageId?: string;
+}
+
+export interface Mailer {
+  /** Rejects unless the mail was taken for delivery. */
+  send(mail: Mail): Promise<void>;
+}

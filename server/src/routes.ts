@@ -1,0 +1,36 @@
+import { accountRoutes } from './accounts/routes.ts';
+import { requireSignIn } from './auth/access-tokens.ts';
+import { authRoutes } from './auth/routes.ts';
+import type { Context } from './context.ts';
+import { requireFamilyAccess } from './families/access.ts';
+import { adultRoutes, startOrJoinRoutes } from './families/routes.ts';
+import type { App } from './http/app.ts';
+import { statusRoutes } from './status/routes.ts';
+import { syncRoutes } from './sync/routes.ts';
+
+/** The scope in which a route is listed decides who may call it. */
+export function registerRoutes(app: App, context: Context): void {
+  function publicRoutes(scope: App): void {
+    statusRoutes(scope, context);
+    authRoutes(scope, context);
+  }
+
+  function signedInRoutes(scope: App): void {
+    requireSignIn(scope, context);
+
+    accountRoutes(scope, context);
+    startOrJoinRoutes(scope, context);
+  }
+
+  function familyRoutes(scope: App): void {
+    requireSignIn(scope, context);
+    requireFamilyAccess(scope, context);
+
+    adultRoutes(scope, context);
+    syncRoutes(scope, context);
+  }
+
+  app.register(publicRoutes);
+  app.register(signedInRoutes);
+  app.register(familyRoutes, { prefix: '/families/:familyId' });
+}

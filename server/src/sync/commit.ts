@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { ownerIdsOf } from '@journal/domain/backup/owners';
+import { LIMITS } from '@journal/domain/limits';
+import { photoKeysOf } from '@journal/domain/photo-key';
+import type { SyncedDocument } from '@journal/domain/sync/envelope';
+import { chunk, sumBy } from 'es-toolkit';
+import { sql, type Insertable } from 'kysely';
+import type { DbTransaction } from '../db/database.ts';
+import type { Tables } from '../db/tables.ts';
+import type { FamilyRow } from '../families/family.ts';
+import { announce } from './news.ts';
+
+type DocumentRow = Insertable<Tables['documents']>;
+
+/**
+ * Stores and numbers the documents, wakes the family's phones, and returns the new commit's token. `family` is the row
+ * that this transaction locked. A commit without documents, for a change of tier or adults, takes a number too.
+ */
+export async function commit(trx: DbTransaction, family: FamilyRow, documents: SyncedDocument[]): Promise<string> {
+  const token = randomUUID();
+  const rows = documents.map((document, index) => toRow(document, family.headSeq + index + 1));
+  const headSeq = family.headSeq + Math.max(1, rows.length);
+
+  const journalBytes = sql<number>`${family.journalBytes + sumBy(rows, (row) => row.sizeBytes)} - (
+    select coalesce(sum(size_bytes), 0) from documents
+    where family_id = ${family.id} and id = any(${rows.map((row) => row.id)})
+  )`;
+  await trx
+    .with('newCommit', (db) => db.insertInto('commits').values({ familyId: family.id, token }))
+    .updateTable('families')
+    .set({ headSeq, headCommit: token, journalBytes })
+    .where('id', '=', family.id)
+    .execute();
+
+  // A restore can bring more documents than one statement has parameters for.
+  for (const batch of chunk(rows, LIMITS.documentsPerPush)) await storeRows(trx, batch);
+
+  await announce(trx, family.id, headSeq);
+  return token;
+}
+
+function toRow(document: SyncedDocument, seq: number): DocumentRow {
+  const body = JSON.stringify(document);
+  return {
+    familyId: document.familyId,
+    id: document.id,
+    seq,
+    body,
+    type: document.type,
+    isDeleted: document.deleted === true,
+    sizeBytes: Buffer.byteLength(body),
+    ownerIds: ownerIdsOf(document) ?? null,
+    photoKeys: photoKeysOf(document),
+  };
+}
+
+async function storeRows(trx: DbTransaction, rows: DocumentRow[]): Promise<void> {
+  await trx
+    .insertInto('documents')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['id', 'familyId']).doUpdateSet((eb) => ({
+        seq: eb.ref('excluded.seq'),
+        body: eb.ref('excluded.body'),
+        isDeleted: eb.ref('excluded.isDeleted'),
+        sizeBytes: eb.ref('excluded.sizeBytes'),
+        ownerIds: eb.ref('excluded.ownerIds'),
+        photoKeys: eb.ref('excluded.photoKeys'),
+      })),
+    )
+    .execute();
+}
