@@ -8,7 +8,7 @@ import { toSvg } from './to-svg.ts';
 const ICON_PX = 1024;
 const NOTIFICATION_PX = 96;
 
-const ICON_SCALE = 0.84;
+const ICON_SCALE = 0.88;
 /** An Android launcher may mask all but the middle 66 of 108. */
 const ADAPTIVE_SCALE = 0.53;
 /** Android masks the splash image to a circle. */

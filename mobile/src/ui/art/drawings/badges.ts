@@ -43,8 +43,12 @@ const CROWN = place(
 const GLINTS = place({ growsAtMs: 500 }, fill('honey', sparkle(-43, -45, 7), sparkle(44, -47, 5)));
 
 function ribbons(paint: Paint): Group {
-  const tail = place({ rotate: -22 }, fill(paint, 'M-10 10H10V59L0 52L-10 59Z'));
-  return place({ growsAtMs: 240 }, ...onBothSides(tail));
+  const tail = place(
+    { rotate: -22 },
+    fill(paint, 'M-10 10H10V61L0 55L-10 61Z'),
+    line('honeyPale', 1, 'M-6 30V55M6 30V55'),
+  );
+  return place({ y: -2, growsAtMs: 240 }, ...onBothSides(tail));
 }
 
 function face(emblem: Emblem): Part[] {
@@ -59,18 +63,18 @@ function face(emblem: Emblem): Part[] {
 /** A plain coin, then a rosette with ribbons, then a crowned rosette in a laurel wreath. */
 function medallion(emblem: Emblem, rank: BadgeRank): Part[] {
   const medal = place({ growsAtMs: 0 }, ...(rank === 1 ? COIN : ROSETTE), ...face(emblem));
-  if (rank === 1) return [medal];
-  if (rank === 2) return [ribbons(emblem.ribbon), medal];
+  if (rank === 1) return [place({ scale: 1.08 }, medal)];
+  if (rank === 2) return [ribbons(emblem.ribbon), place({ y: -7, scale: 1.08 }, medal)];
   return [GLINTS, ribbons(emblem.ribbon), LAUREL, medal, CROWN];
 }
 
 /** With a small star for each rank, which tells two unearned badges of one kind apart. */
 function emptyPlace(emblem: Emblem, rank: BadgeRank): Part[] {
-  const stars = Array.from({ length: rank }, (_, index) => star(11 * index - 5.5 * (rank - 1), 26, 4.5));
+  const stars = Array.from({ length: rank }, (_, index) => star(11 * index - 5.5 * (rank - 1), 28, 4.5));
   return [
-    fill('unearned', circle(0, 0, 41)),
-    line('unearnedMark', 2.2, dashedRing(41, 20)),
-    place({ y: -5, scale: 0.92 }, line('unearnedMark', 2.8, emblem.outline)),
+    fill('unearned', circle(0, 0, 45)),
+    line('unearnedMark', 2.2, dashedRing(45, 20)),
+    place({ y: -5 }, line('unearnedMark', 2.8, emblem.outline)),
     fill('unearnedMark', ...stars),
   ];
 }

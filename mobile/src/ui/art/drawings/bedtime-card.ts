@@ -22,8 +22,7 @@ function cottage(at: Placement, walls: Paint, roof: Paint): Group {
 }
 
 const TOP = [
-  cloud({ x: 28, y: 26, scale: 2.2 }, 'hillFar'),
-  cloud({ x: 298, y: 22, scale: 1.9, mirror: true }, 'hillFar'),
+  cloud({ x: 46, y: 23, scale: 0.95, mirror: true }, 'hillFar'),
   crescent({ x: 268, y: 30, scale: 1.6, rotate: -8 }),
   cloud({ x: 288, y: 54, scale: 0.95 }, 'blueDeep'),
   hangingStar(22, 46, 8),

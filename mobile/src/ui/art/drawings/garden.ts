@@ -1,4 +1,4 @@
-// Each motif stands on its origin, so that it is placed by its foot and grows from there.
+// A motif's origin is its foot or its stalk, so that it is placed by that point and grows from there.
 import type { Paint } from '../art-colors.ts';
 import { fill, line, place, type Group, type Placement } from '../drawing.ts';
 import { circle, oval } from './paths.ts';

@@ -25,7 +25,7 @@ const BOTTOM = [
   standingBook({ x: 15, y: 57 }, 52, 'leafDeep'),
   standingBook({ x: 29.5, y: 57 }, 44, 'clay'),
   standingBook({ x: 44, y: 57 }, 48, 'honeyDeep'),
-  standingBook({ x: 70, y: 55.5, rotate: -18 }, 40, 'blue'),
+  standingBook({ x: 69, y: 55.5, rotate: -18 }, 40, 'blue'),
   pottedSeedling({ x: 98, y: 57, scale: 0.68 }),
   openBook({ x: 158, y: 55.5, scale: 0.5 }, 'clayDeep'),
   lyingBook({ x: 244, y: 57, scale: 0.8 }, 62, 'blueDeep'),

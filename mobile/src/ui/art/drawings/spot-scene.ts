@@ -12,7 +12,7 @@ const STARS = place(
 
 export const FLOOR_SHADOW = fill('shadow', oval(121, 151, 66, 6));
 
-/** A 4:3 vignette on a wash of sky. Things stand at a height of 150. */
+/** A 4:3 vignette on a wash of sky. The floor is at y = 150. */
 export function spotScene(...parts: Part[]): Drawing {
   return { width: 240, height: 180, parts: [BACKDROP, STARS, ...parts] };
 }
