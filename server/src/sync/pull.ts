@@ -61,7 +61,7 @@ export async function readPage({ clock, db }: Context, caller: Caller, request: 
     seq: row.hasMore ? row.lastSeq : row.headSeq,
     headSeq: row.headSeq,
     commit: row.headCommit,
-    family: toFamily(row),
+    family: toFamily(row, clock.nowMs()),
     serverTimeMs: clock.nowMs(),
   };
 
