@@ -21,7 +21,8 @@ try {
   });
 
   const { log } = server.context;
-  closeWithGrace({ delay: 10_000, logger: log }, async ({ err, signal }) => {
+  const logger = { error: (problem: unknown): void => log.error({ err: problem }, 'Closing was cut short') };
+  closeWithGrace({ delay: 10_000, logger }, async ({ err, signal }) => {
     if (err) log.error({ err }, 'Closing after an error that nothing caught');
     else log.info({ signal }, 'Closing');
     await server.close();

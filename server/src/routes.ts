@@ -1,10 +1,13 @@
 import { accountRoutes } from './accounts/routes.ts';
 import { requireSignIn } from './auth/access-tokens.ts';
 import { authRoutes } from './auth/routes.ts';
+import { backupRoutes } from './backups/routes.ts';
 import type { Context } from './context.ts';
+import { exportRoutes } from './export/routes.ts';
 import { requireFamilyAccess } from './families/access.ts';
 import { adultRoutes, startOrJoinRoutes } from './families/routes.ts';
 import type { App } from './http/app.ts';
+import { photoRoutes } from './photos/routes.ts';
 import { statusRoutes } from './status/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
 
@@ -28,6 +31,9 @@ export function registerRoutes(app: App, context: Context): void {
 
     adultRoutes(scope, context);
     syncRoutes(scope, context);
+    photoRoutes(scope, context);
+    backupRoutes(scope, context);
+    exportRoutes(scope, context);
   }
 
   app.register(publicRoutes);

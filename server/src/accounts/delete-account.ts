@@ -1,4 +1,5 @@
 import type { Account } from '@journal/domain/api/auth';
+import { ACCESS_TOKEN_LIFE_MS } from '../auth/access-tokens.ts';
 import type { Context } from '../context.ts';
 import { takeOutOfFamily } from '../families/adults.ts';
 import { findFamilyOf, lockFamily } from '../families/family.ts';
@@ -14,5 +15,9 @@ export function deleteAccount(context: Context, account: Account): Promise<void>
 
     await trx.deleteFrom('emailedCodes').where('email', '=', account.email).execute();
     await trx.deleteFrom('accounts').where('id', '=', account.id).execute();
+    await trx
+      .insertInto('deletedAccounts')
+      .values({ id: account.id, expiresAt: new Date(context.clock.nowMs() + ACCESS_TOKEN_LIFE_MS) })
+      .execute();
   });
 }

@@ -4,7 +4,7 @@ import type { Context } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 
-const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE_MS;
+export const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE_MS;
 const ALGORITHM = 'HS256';
 
 export function signAccessToken({ clock, config }: Context, accountId: string): Promise<string> {

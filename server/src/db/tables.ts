@@ -7,6 +7,9 @@ import type { PurchaseTables } from '../purchases/tables.ts';
 export interface Tables extends CatalogueTables, PurchaseTables {
   accounts: { id: Generated<string>; email: string; createdAt: Date };
 
+  /** Kept until the account's access tokens have run out, to tell it from one that the database has lost. */
+  deletedAccounts: { id: string; expiresAt: Date };
+
   emailedCodes: { email: string; purpose: string; codeHash: string; attempts: number; expiresAt: Date };
 
   /** One signed-in phone. */

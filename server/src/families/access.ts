@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { findAccount } from '../accounts/accounts.ts';
+import { signInExpired } from '../auth/sessions.ts';
 import type { Context } from '../context.ts';
 import type { Db, DbTransaction } from '../db/database.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -13,8 +15,15 @@ export interface Caller {
 
 const paramsSchema = z.object({ familyId: z.uuid().toLowerCase() });
 
-export function familyAccessLost(): ApiError {
-  return new ApiError('family-access-lost', 'Access to family lost');
+/**
+ * The refusal for an account that is not in the family. On `family-access-lost` a phone erases its copy, which may be
+ * the only one if the database was restored from before the account existed. So that phone just signs in again.
+ */
+export async function refusalOfOutsider(db: Db, accountId: string): Promise<ApiError> {
+  const known =
+    (await findAccount(db, accountId)) ??
+    (await db.selectFrom('deletedAccounts').select('id').where('id', '=', accountId).executeTakeFirst());
+  return known ? new ApiError('family-access-lost', 'Access to family lost') : signInExpired();
 }
 
 /** Every route of `scope` then needs its account to be in the family that the path names. */
@@ -22,7 +31,7 @@ export function requireFamilyAccess(scope: App, { db }: Context): void {
   scope.decorateRequest('caller');
   scope.addHook('preParsing', async (request) => {
     const params = paramsSchema.safeParse(request.params);
-    if (!params.success) throw familyAccessLost();
+    if (!params.success) throw await refusalOfOutsider(db, request.accountId);
 
     request.caller = { accountId: request.accountId, familyId: params.data.familyId };
     await assertInFamily(db, request.caller);
@@ -32,7 +41,7 @@ export function requireFamilyAccess(scope: App, { db }: Context): void {
 /** Checks access again under the lock, since the caller may have been removed while their request was on its way. */
 export async function lockFamilyOf(trx: DbTransaction, caller: Caller): Promise<FamilyRow> {
   const family = await lockFamily(trx, caller.familyId);
-  if (!family) throw familyAccessLost();
+  if (!family) throw await refusalOfOutsider(trx, caller.accountId);
 
   await assertInFamily(trx, caller);
   return family;
@@ -46,9 +55,10 @@ export function assertOwner(family: { ownerUserId: string }, caller: Caller, act
 }
 
 async function assertInFamily(db: Db, { accountId, familyId }: Caller): Promise<void> {
-  await db
+  const adult = await db
     .selectFrom('adults')
     .select('accountId')
     .where((eb) => eb.and({ accountId, familyId }))
-    .executeTakeFirstOrThrow(() => familyAccessLost());
+    .executeTakeFirst();
+  if (!adult) throw await refusalOfOutsider(db, accountId);
 }

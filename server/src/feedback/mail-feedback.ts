@@ -11,7 +11,7 @@ import { findDocuments } from '../sync/find-documents.ts';
 const MAILS_PER_FAMILY = { name: 'feedback', tries: 20, periodMs: HOUR_MS };
 
 /** Ids only, so that the queue holds nothing that erasing the family would miss. */
-interface FeedbackJob extends Caller {
+export interface FeedbackJob extends Caller {
   documentId: string;
 }
 

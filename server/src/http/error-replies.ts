@@ -17,6 +17,11 @@ export function refuseUnknownRoute(): never {
   throw new ApiError('not-found', NOT_UNDERSTOOD);
 }
 
+/** flydrive wraps each failure of its store in an error with a code such as E_CANNOT_WRITE_FILE. */
+function isFileStoreError(error: Error): boolean {
+  return 'code' in error && String(error.code).startsWith('E_CANNOT_');
+}
+
 function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error.validation) return new ApiError('invalid-request', error.validation[0]?.message ?? NOT_UNDERSTOOD);
@@ -26,6 +31,8 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
     return new ApiError('too-large', `That is too large to send. The limit is ${limitMb} MB.`);
   }
   if (error.statusCode !== undefined && error.statusCode < 500) return new ApiError('invalid-request', NOT_UNDERSTOOD);
-  if (isConnectionError(error)) return new ApiError('unavailable', 'The server is busy. Try again in a moment.');
+  if (isConnectionError(error) || isFileStoreError(error)) {
+    return new ApiError('unavailable', 'The server is busy. Try again in a moment.');
+  }
   return new ApiError('internal', 'Something went wrong on our side. Try again in a moment.');
 }

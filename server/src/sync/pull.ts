@@ -1,7 +1,7 @@
 import type { PullReply, PullRequest } from '@journal/domain/api/sync';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
-import { familyAccessLost, type Caller } from '../families/access.ts';
+import { refusalOfOutsider, type Caller } from '../families/access.ts';
 import { toFamily, type FamilyRow } from '../families/family.ts';
 import { hasCommits, unknownCommit } from './seen-commits.ts';
 
@@ -54,7 +54,7 @@ export async function readPage({ clock, db }: Context, caller: Caller, request: 
   `.execute(db);
 
   const [row] = rows;
-  if (!row) throw familyAccessLost();
+  if (!row) throw await refusalOfOutsider(db, accountId);
   if (!row.hasSeenCommits || afterSeq > row.headSeq) throw unknownCommit();
 
   const position: Omit<PullReply, 'documents'> = {

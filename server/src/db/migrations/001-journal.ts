@@ -8,6 +8,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null
     );
 
+    create table deleted_accounts (
+      id uuid primary key,
+      expires_at timestamptz not null
+    );
+
     create table emailed_codes (
       email text not null,
       purpose text not null,

@@ -1,0 +1,67 @@
+import type { Readable } from 'node:stream';
+import { sumBy } from 'es-toolkit';
+import type { DriveFile } from 'flydrive';
+import type { Context } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import { listFamilyFiles } from '../files/read-files.ts';
+import { journalJson } from '../journal/journal-json.ts';
+import { photoKeysInJournal, selectJournal, typeInBatches } from '../journal/read-journal.ts';
+import { csv } from './csv.ts';
+import { loadNames } from './names.ts';
+import { bookColumns, checkInColumns, excerptColumns, photoPathInZip } from './sheets.ts';
+import { zipStream, type ZipEntry } from './zip-stream.ts';
+
+/** Roughly what the JSON and the CSVs together come to in the zip, for each byte of documents. */
+const ZIPPED_SHARE = 0.2;
+
+export interface JournalExport {
+  zip: Readable;
+  /** The true size is known only at the end. */
+  estimatedBytes: number;
+}
+
+export async function exportJournal(context: Context, familyId: string): Promise<JournalExport> {
+  const { clock, db } = context;
+  const names = await loadNames(db, familyId);
+  const photos = await uploadedPhotos(context, familyId);
+  const estimatedBytes = await estimateBytes(db, familyId, photos);
+
+  const zip = zipStream([
+    textEntry('journal.json', () => journalJson(db, familyId, clock.nowMs())),
+    textEntry('books.csv', () => csv(bookColumns(names), typeInBatches(db, familyId, 'shelfEntry'))),
+    textEntry('check-ins.csv', () => csv(checkInColumns(names), typeInBatches(db, familyId, 'checkin'))),
+    textEntry('excerpts.csv', () => csv(excerptColumns(names), typeInBatches(db, familyId, 'excerpt'))),
+    ...photos.map(photoEntry),
+  ]);
+  return { zip, estimatedBytes };
+}
+
+/** A photo that another phone has yet to upload is left out. */
+async function uploadedPhotos({ db, files }: Context, familyId: string): Promise<DriveFile[]> {
+  const namedKeys = new Set(await photoKeysInJournal(db, familyId));
+  const stored = await listFamilyFiles(files, familyId);
+  return stored.filter((file) => namedKeys.has(file.key));
+}
+
+async function estimateBytes(db: Db, familyId: string, photos: DriveFile[]): Promise<number> {
+  const photoDetails = await Promise.all(photos.map((photo) => photo.getMetaData()));
+  const { documentBytes } = await selectJournal(db, familyId)
+    .select((eb) => eb.fn.sum<number | null>('sizeBytes').as('documentBytes'))
+    .executeTakeFirstOrThrow();
+
+  return Math.ceil((documentBytes ?? 0) * ZIPPED_SHARE) + sumBy(photoDetails, (photo) => photo.contentLength);
+}
+
+function textEntry(name: string, open: ZipEntry['open']): ZipEntry {
+  return { name, compress: true, open };
+}
+
+function photoEntry(photo: DriveFile): ZipEntry {
+  return {
+    name: photoPathInZip(photo.key),
+    compress: false,
+    async *open(): AsyncGenerator<Uint8Array> {
+      yield* await photo.getStream();
+    },
+  };
+}
