@@ -1,7 +1,7 @@
 import type { Verdict } from '@journal/domain/api/sync';
 import { LIMITS } from '@journal/domain/limits';
 import type { SyncedDocument } from '@journal/domain/sync/envelope';
-import { chunk, takeWhile } from 'es-toolkit/array';
+import { chunk, intersectionBy, takeWhile } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { sql } from 'kysely';
 import { parseDocument, readDocuments, ROWS_PER_STATEMENT } from './documents.ts';
@@ -25,9 +25,9 @@ export async function markAllPending(db: Database): Promise<void> {
 }
 
 /** News of a refused document may have mended it, and has outdated the server's copy that we kept. */
-export async function retryRefused(db: Database, ids: ReadonlySet<string>): Promise<void> {
+export async function retryRefused(db: Database, documents: readonly SyncedDocument[]): Promise<void> {
   const refused = await db.selectFrom('outbox').select('id').where('refusal', 'is not', null).execute();
-  const refusedIds = refused.map(({ id }) => id).filter((id) => ids.has(id));
+  const refusedIds = intersectionBy(documents, refused, ({ id }) => id).map(({ id }) => id);
   await markPending(db, refusedIds);
 }
 

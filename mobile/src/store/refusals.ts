@@ -1,7 +1,5 @@
-import { deleteDocument } from '@journal/domain/sync/changes';
 import type { SyncedDocument } from '@journal/domain/sync/envelope';
-import { parseDocument, readDocuments } from './documents.ts';
-import { markPending } from './outbox.ts';
+import { parseDocument } from './documents.ts';
 import type { Store } from './store.ts';
 import type { Database } from './tables.ts';
 
@@ -23,14 +21,14 @@ export async function listRefusals(db: Database): Promise<Refusal[]> {
   }));
 }
 
-/** Goes back to the server's copy. What the server never had is deleted. */
+/** Goes back to the server's copy. What the server never had leaves no trace, since a tombstone could be refused too. */
 export function discardRefused(store: Store, id: string): Promise<void> {
-  return store.transact('local', async ({ db, storeDocuments }) => {
+  return store.transact('local', async ({ db, forgetDocument, storeDocuments }) => {
     const refusal = (await listRefusals(db)).find(({ document }) => document.id === id);
     if (!refusal) return;
 
-    const replacement = refusal.serverCopy ?? deleteDocument(refusal.document, refusal.document.stamp);
-    await storeDocuments([replacement], await readDocuments(db, [id]));
-    await markPending(db, [id]);
+    if (refusal.serverCopy) await storeDocuments([refusal.serverCopy], new Map([[id, refusal.document]]));
+    else await forgetDocument(refusal.document);
+    await db.deleteFrom('outbox').where('id', '=', id).execute();
   });
 }

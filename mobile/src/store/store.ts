@@ -28,7 +28,12 @@ export function databaseFileOf(familyId: string): string {
 
 export async function openStore({ databases, clock, newId }: StoreServices, familyId: string): Promise<Store> {
   const db = databaseOver(await databases.open(databaseFileOf(familyId)));
-  await migrate(db);
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
 
   const listeners = new Set<(change: Change) => void>();
 

@@ -1,5 +1,6 @@
+import { deleteDocument } from '@journal/domain/sync/changes';
 import type { SyncedDocument } from '@journal/domain/sync/envelope';
-import { storeDocuments } from './documents.ts';
+import { forgetDocuments, storeDocuments } from './documents.ts';
 import { writeSetting, type Setting } from './settings.ts';
 import type { Database } from './tables.ts';
 
@@ -9,6 +10,7 @@ export type Change = { source: 'local' | 'server'; documents: SyncedDocument[]; 
 export type Transaction = {
   db: Database;
   storeDocuments: (documents: SyncedDocument[], stored: ReadonlyMap<string, SyncedDocument>) => Promise<void>;
+  forgetDocument: (document: SyncedDocument) => Promise<void>;
   saveSetting: <Value>(setting: Setting<Value>, value: NoInfer<Value>) => Promise<void>;
 };
 
@@ -19,6 +21,10 @@ export function recordingTransaction(db: Database, change: Change): Transaction 
     async storeDocuments(documents, stored) {
       await storeDocuments(db, documents, stored);
       for (const document of documents) change.documents.push(document);
+    },
+    async forgetDocument(document) {
+      await forgetDocuments(db, [document.id]);
+      change.documents.push(deleteDocument(document, document.stamp));
     },
     async saveSetting(setting, value) {
       await writeSetting(db, setting, value);

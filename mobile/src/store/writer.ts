@@ -29,7 +29,8 @@ type WriterContext = { familyId: string; nowMs: number; newId: () => string };
 
 export async function writerIn(transaction: Transaction, { familyId, nowMs, newId }: WriterContext): Promise<Writer> {
   const { db, saveSetting, storeDocuments } = transaction;
-  const serverNowMs = nowMs + (await readSetting(db, CLOCK_OFFSET_MS));
+  // A flat battery can put the clock back to 1970, and the server refuses a negative stamp.
+  const serverNowMs = Math.max(1, nowMs + (await readSetting(db, CLOCK_OFFSET_MS)));
 
   async function rewrite<Item extends { id: string }>(
     items: Item[],

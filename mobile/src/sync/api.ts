@@ -1,11 +1,14 @@
 import { tokensSchema } from '@journal/domain/api/auth';
-import { isApiError, send, type ApiRequest, type HttpServices } from './http.ts';
+import { isApiError, send, unreachable, type ApiRequest, type HttpServices } from './http.ts';
 
 /** The server, as one signed-in account calls it. Failures are thrown as `ApiError`. */
 export type Api = {
   call: <Reply>(request: ApiRequest<Reply>) => Promise<Reply>;
   /** For requests that native code makes, such as a photo's upload. */
-  withAuthorization: <Result>(request: (headers: Record<string, string>) => Promise<Result>) => Promise<Result>;
+  withAuthorization: <Result>(
+    request: (headers: Record<string, string>) => Promise<Result>,
+    signal?: AbortSignal,
+  ) => Promise<Result>;
 };
 
 export type LockOut = 'sign-in-expired' | 'family-access-lost';
@@ -39,19 +42,19 @@ export function createApi(services: HttpServices, credentials: Credentials): Api
     return refreshing;
   }
 
-  const withFreshToken: Api['withAuthorization'] = async (request) => {
-    const token = await accessTokenOtherThan();
+  const withFreshToken: Api['withAuthorization'] = async (request, signal) => {
+    const token = await unlessAborted(accessTokenOtherThan(), signal);
     try {
       return await request({ authorization: `Bearer ${token}` });
     } catch (error) {
       if (!isApiError(error, 'unauthenticated')) throw error;
-      return request({ authorization: `Bearer ${await accessTokenOtherThan(token)}` });
+      return request({ authorization: `Bearer ${await unlessAborted(accessTokenOtherThan(token), signal)}` });
     }
   };
 
-  const withAuthorization: Api['withAuthorization'] = async (request) => {
+  const withAuthorization: Api['withAuthorization'] = async (request, signal) => {
     try {
-      return await withFreshToken(request);
+      return await withFreshToken(request, signal);
     } catch (error) {
       if (isApiError(error, 'sign-in-expired')) credentials.onLockedOut('sign-in-expired');
       if (isApiError(error, 'family-access-lost')) credentials.onLockedOut('family-access-lost');
@@ -59,5 +62,19 @@ export function createApi(services: HttpServices, credentials: Credentials): Api
     }
   };
 
-  return { withAuthorization, call: (request) => withAuthorization((headers) => send(services, request, headers)) };
+  return {
+    withAuthorization,
+    call: (request) => withAuthorization((headers) => send(services, request, headers), request.signal),
+  };
+}
+
+/** An aborted request stops waiting for the refresh, which goes on for the others that share it. */
+function unlessAborted(token: Promise<string>, signal: AbortSignal | undefined): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const abort = (): void => reject(unreachable());
+    if (signal?.aborted) abort();
+
+    signal?.addEventListener('abort', abort);
+    token.finally(() => signal?.removeEventListener('abort', abort)).then(resolve, reject);
+  });
 }

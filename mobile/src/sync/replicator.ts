@@ -52,7 +52,8 @@ export function createReplicator(store: Store, api: Api, clock: Clock): Replicat
       const documents = await nextToPush(store.db);
       if (documents.length === 0) return 'nothing-pending';
 
-      const body: PushRequest = { documents, seenCommits: seenCommitsOf(await readSetting(store.db, CURSOR)) };
+      const cursor = await readSetting(store.db, CURSOR);
+      const body: PushRequest = { documents, seenCommits: seenCommitsOf(cursor) };
       const reply = await callOrStartOver({
         method: 'POST',
         path: `${path}/push`,
@@ -64,8 +65,12 @@ export function createReplicator(store: Store, api: Api, clock: Clock): Replicat
       if (!reply) return 'pushed';
 
       await store.transact('server', async ({ db, saveSetting }) => {
+        const cursorNow = await readSetting(db, CURSOR);
         await recordVerdicts(db, documents, reply.verdicts);
-        await saveSetting(CURSOR, { ...(await readSetting(db, CURSOR)), pushedCommit: reply.commit });
+        await saveSetting(CURSOR, { ...cursorNow, pushedCommit: reply.commit });
+
+        // A page that overtook this reply may be newer than the server's copy in a refusal.
+        if (cursorNow.seq !== cursor.seq) await retryRefused(db, documents);
       });
       return 'pushed';
     },
@@ -73,18 +78,26 @@ export function createReplicator(store: Store, api: Api, clock: Clock): Replicat
     async pull({ wait, signal }) {
       const cursor = await readSetting(store.db, CURSOR);
       const body: PullRequest = { afterSeq: cursor.seq, seenCommits: seenCommitsOf(cursor), wait };
+      const timeoutMs = wait ? WAITING_PULL_TIMEOUT_MS : TRANSFER_TIMEOUT_MS;
+      const sentMs = clock.nowMs();
       const page = await callOrStartOver({
         method: 'POST',
         path: `${path}/pull`,
         body,
         reply: pullReplySchema,
-        timeoutMs: wait ? WAITING_PULL_TIMEOUT_MS : TRANSFER_TIMEOUT_MS,
+        timeoutMs,
         signal,
       });
       if (!page) return 0;
 
       const receivedMs = clock.nowMs();
-      await store.transact('server', (transaction) => storePage(transaction, page, receivedMs));
+      await store.transact('server', async (transaction) => {
+        await storePage(transaction, page, receivedMs);
+
+        // A reply that lay unread while the app was suspended no longer tells the time.
+        const isFresh = Math.abs(receivedMs - sentMs) <= timeoutMs;
+        if (isFresh) await transaction.saveSetting(CLOCK_OFFSET_MS, page.serverTimeMs - receivedMs);
+      });
       return page.seq < page.headSeq ? page.seq / page.headSeq : 1;
     },
   };
@@ -99,7 +112,6 @@ async function storePage(transaction: Transaction, page: PullReply, receivedMs: 
   if (page.documents.length > 0) await mergeIn(transaction, page.documents);
 
   await saveSetting(CURSOR, { ...(await readSetting(db, CURSOR)), seq: page.seq, pulledCommit: page.commit });
-  await saveSetting(CLOCK_OFFSET_MS, page.serverTimeMs - receivedMs);
   await saveSetting(FAMILY, page.family);
   if (page.seq === page.headSeq) await saveSetting(LAST_SYNCED_MS, receivedMs);
 }
@@ -111,10 +123,11 @@ async function mergeIn({ db, storeDocuments }: Transaction, pulled: SyncedDocume
   const changed = pulled.flatMap((theirs) => {
     const ours = stored.get(theirs.id);
     if (!ours) return [theirs];
+    if (isEqual(ours, theirs)) return [];
 
     const merged = mergeDocuments(ours, theirs);
     return isEqual(merged, ours) ? [] : [merged];
   });
   await storeDocuments(changed, stored);
-  await retryRefused(db, new Set(ids));
+  await retryRefused(db, pulled);
 }

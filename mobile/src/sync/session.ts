@@ -1,16 +1,17 @@
 import { signInReplySchema } from '@journal/domain/api/auth';
-import { familySchema, type Family } from '@journal/domain/api/families';
+import { familySchema } from '@journal/domain/api/families';
+import { limitAsync } from 'es-toolkit/promise';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LockOut } from './api.ts';
-import { send, type ApiRequest } from './http.ts';
-import { openJournal, type Disposal, type JournalServices, type OpenJournal } from './open-journal.ts';
-import { createSignIn, readSavedSignIn, type SignIn, type SignInServices } from './sign-in.ts';
+import { isApiError, send, type ApiRequest } from './http.ts';
+import type { JournalServices } from './open-journal.ts';
+import { enter, exit, partsOf, type SessionState } from './session-state.ts';
+import { createSignIn, readSavedSignIn, type Departure, type SignIn, type SignInServices } from './sign-in.ts';
 
-export type InFamily = { stage: 'in-family'; signIn: SignIn; family: Family; journal: OpenJournal };
+export type { InFamily, SessionState } from './session-state.ts';
 
-export type SessionState =
-  { stage: 'closed' } | { stage: 'signed-out'; reason?: LockOut } | { stage: 'no-family'; signIn: SignIn } | InFamily;
+export type SessionServices = SignInServices & JournalServices;
 
 /** Who uses this phone, and every way in and out. */
 export type Session = {
@@ -27,98 +28,90 @@ export type Session = {
   signOut: () => Promise<void>;
 };
 
-export function createSession(services: SignInServices & JournalServices): Session {
+export function createSession(services: SessionServices): Session {
   const state = createStore<SessionState>(() => ({ stage: 'closed' }));
 
-  function currentSignIn(): SignIn {
-    const current = state.getState();
-    if (!('signIn' in current)) throw new Error('No one is signed in.');
-    return current.signIn;
+  // Each move waits for the one before, and does nothing if that has made it needless.
+  const inTurn = limitAsync((move: () => Promise<void>) => move(), 1);
+
+  async function open(): Promise<void> {
+    if (state.getState().stage !== 'closed') return;
+
+    const saved = await readSavedSignIn(services.secureStore);
+    if (saved) await enter(state, services, createSignIn(services, saved, onLockedOut), saved.family);
+    else state.setState({ stage: 'signed-out' }, true);
   }
 
-  function currentJournal(): OpenJournal | undefined {
-    const current = state.getState();
-    return current.stage === 'in-family' ? current.journal : undefined;
-  }
+  async function verifyCode(body: { email: string; code: string }): Promise<void> {
+    if (partsOf(state).signIn) return;
 
-  async function enter(signIn: SignIn, family: Family | null): Promise<void> {
-    if (!family) return state.setState({ stage: 'no-family', signIn }, true);
-
-    const journal = await openJournal(services, family, signIn.api);
-    state.setState({ stage: 'in-family', signIn, family, journal }, true);
-  }
-
-  /** The screens go first, so that none of them reads a closed store. */
-  async function exitTo(next: SessionState, disposal: Disposal): Promise<void> {
-    const journal = currentJournal();
-    if (next.stage === 'signed-out') await currentSignIn().forget();
-
-    state.setState(next, true);
-    await journal?.close(disposal);
-  }
-
-  function onLockedOut(reason: LockOut): void {
-    const disposal = reason === 'sign-in-expired' ? 'keep' : 'erase-unless-unsent';
-    exitTo({ stage: 'signed-out', reason }, disposal).catch((error) => services.monitor.report('store', error));
+    const reply = await send(services, { method: 'POST', path: '/auth/verify', body, reply: signInReplySchema });
+    const signIn = createSignIn(services, reply, onLockedOut);
+    await signIn.save({});
+    await enter(state, services, signIn, reply.family);
   }
 
   async function enterFamily(path: string, body?: unknown): Promise<void> {
-    const signIn = currentSignIn();
+    const { signIn, journal } = partsOf(state);
+    if (!signIn || journal) return;
+
     const family = await signIn.api.call({ method: 'POST', path, body, reply: familySchema });
-    await signIn.saveFamily(family);
-    await enter(signIn, family);
+    await signIn.save({ family, departure: undefined });
+    await enter(state, services, signIn, family);
   }
 
-  /** Sync stops first, or its waiting pull would take our own leaving for lost access. */
-  async function giveUpAccess(request: Omit<ApiRequest<undefined>, 'reply'>): Promise<void> {
-    await currentJournal()?.sync.stop();
+  async function leaveFamily(): Promise<void> {
+    const { signIn, family } = partsOf(state);
+    if (!signIn || !family) return;
+
+    await depart('leave-family', { method: 'DELETE', path: `/families/${family.id}/adults/${signIn.account.id}` });
+  }
+
+  async function depart(departure: Departure, request: Omit<ApiRequest<undefined>, 'reply'>): Promise<void> {
+    const { signIn, journal } = partsOf(state);
+    if (!signIn) return;
+
+    const unanswered = signIn.departure();
+    await journal?.sync.stop();
     try {
-      await currentSignIn().api.call({ ...request, reply: z.undefined() });
+      await signIn.save({ departure });
+      await signIn.api.call({ ...request, reply: z.undefined() });
     } catch (error) {
-      currentJournal()?.sync.start();
+      // Someone who wants to leave and is out already has what they asked for.
+      if (isApiError(error, 'family-access-lost')) return exit(state, 'leave-family');
+
+      journal?.sync.start();
+      if (!isApiError(error, 'unreachable', 'unavailable')) await signIn.save({ departure: unanswered });
       throw error;
     }
+    await exit(state, departure);
+  }
+
+  async function lockOut(signIn: SignIn, reason: LockOut): Promise<void> {
+    const current = partsOf(state);
+    if (current.signIn !== signIn) return;
+
+    if (signIn.departure() === 'delete-account') await exit(state, 'delete-account');
+    else if (reason === 'sign-in-expired') await exit(state, reason);
+    else if (current.family) await exit(state, signIn.departure() ?? reason);
+  }
+
+  function onLockedOut(signIn: SignIn, reason: LockOut): void {
+    inTurn(() => lockOut(signIn, reason)).catch((error) => services.monitor.report('store', error));
   }
 
   return {
     state,
-    async open() {
-      const saved = await readSavedSignIn(services.secureStore);
-      if (saved) await enter(createSignIn(services, saved, onLockedOut), saved.family);
-      else state.setState({ stage: 'signed-out' }, true);
-    },
-    close: () => exitTo({ stage: 'closed' }, 'keep'),
+    open: () => inTurn(open),
+    close: () => inTurn(() => exit(state, 'close')),
     requestCode: (email) =>
       send(services, { method: 'POST', path: '/auth/code', body: { email }, reply: z.undefined() }),
-    async verifyCode(email, code) {
-      const body = { email, code };
-      const reply = await send(services, { method: 'POST', path: '/auth/verify', body, reply: signInReplySchema });
-
-      const signIn = createSignIn(services, reply, onLockedOut);
-      await signIn.saveFamily(reply.family);
-      await enter(signIn, reply.family);
-    },
-    startFamily: () => enterFamily('/families'),
-    joinFamily: (code) => enterFamily('/families/join', { code }),
-    async leaveFamily() {
-      const current = state.getState();
-      if (current.stage !== 'in-family') return;
-
-      const { signIn, family } = current;
-      await giveUpAccess({ method: 'DELETE', path: `/families/${family.id}/adults/${signIn.account.id}` });
-      await signIn.saveFamily(null);
-      await exitTo({ stage: 'no-family', signIn }, 'erase-unless-unsent');
-    },
-    async deleteAccount(code) {
-      await giveUpAccess({ method: 'POST', path: '/account/delete', body: { code } });
-      await exitTo({ stage: 'signed-out' }, 'erase');
-    },
-    async signOut() {
-      // Offline this fails, and the token then lapses by itself: the phone has forgotten its only copy.
-      currentSignIn()
-        .revoke()
-        .catch(() => undefined);
-      await exitTo({ stage: 'signed-out' }, 'erase-unless-unsent');
-    },
+    verifyCode: (email, code) => inTurn(() => verifyCode({ email, code })),
+    startFamily: () => inTurn(() => enterFamily('/families')),
+    joinFamily: (code) => inTurn(() => enterFamily('/families/join', { code })),
+    leaveFamily: () => inTurn(leaveFamily),
+    deleteAccount: (code) =>
+      inTurn(() => depart('delete-account', { method: 'POST', path: '/account/delete', body: { code } })),
+    signOut: () => inTurn(() => exit(state, 'sign-out')),
   };
 }

@@ -35,14 +35,15 @@ export function createSync({ clock, network, monitor }: SyncServices, store: Sto
   async function pull(signal: AbortSignal): Promise<'again'> {
     const progress = await replicator.pull({ wait: mayWait, signal });
     mayWait = progress === 1;
-
-    if (status.getState().connection === 'offline') for (const loop of loops) loop.wake();
     status.setState({ connection: 'online', progress });
     return 'again';
   }
 
   async function push(signal: AbortSignal): Promise<'again' | 'idle'> {
-    return (await replicator.push(signal)) === 'pushed' ? 'again' : 'idle';
+    if ((await replicator.push(signal)) === 'nothing-pending') return 'idle';
+
+    status.setState({ connection: 'online' });
+    return 'again';
   }
 
   function onFailure(error: unknown): void {
@@ -55,6 +56,11 @@ export function createSync({ clock, network, monitor }: SyncServices, store: Sto
     mayWait = false;
     for (const loop of loops) loop.restart();
   }
+
+  // When one loop gets through, the others need not wait out their backoff.
+  status.subscribe((now, before) => {
+    if (now.connection === 'online' && before.connection === 'offline') for (const loop of loops) loop.wake();
+  });
 
   return {
     status,
