@@ -10,7 +10,7 @@ async function startPreview(): Promise<void> {
   // Skia looks for CanvasKit as it is imported, so the app is imported only now.
   const { startApp } = await import('../mobile/src/start-app.tsx');
   const { browserServices } = await import('./stand-ins/browser-services.ts');
-  startApp(browserServices());
+  startApp(await browserServices());
 }
 
 void startPreview();

@@ -1,7 +1,7 @@
 import type { WallTime } from '@journal/domain/days';
 import { useEffect, useEffectEvent } from 'react';
 import type { DateTimePickerProps } from '../../mobile/src/ports/controls.ts';
-import { element, showSystemSheet } from './system-sheet.ts';
+import { confirmInSheet, element } from './system-sheet.ts';
 
 /** The browser's input for each mode, and the part of a wall time that it edits. */
 const INPUTS = {
@@ -19,8 +19,7 @@ export function BrowserDateTimePicker({ title, mode, value, onPick, onCancel }: 
     Object.assign(input, { type, value: value.slice(from, to), ariaLabel: `${title} picker` });
 
     const mounted = new AbortController();
-    const buttons = [{ label: 'Done', value: true }];
-    void showSystemSheet({ title, content: input, buttons, signal: mounted.signal }).then((isDone) => {
+    void confirmInSheet('Done', { title, content: input, signal: mounted.signal }).then((isDone) => {
       if (mounted.signal.aborted) return;
       finish(isDone && input.value ? value.slice(0, from) + input.value + value.slice(to) : undefined);
     });

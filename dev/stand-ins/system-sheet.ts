@@ -50,6 +50,11 @@ export function showSystemSheet<Value>(sheet: Sheet<Value>): Promise<Value | und
   });
 }
 
+/** A sheet with one button beside Cancel. True when that one is pressed. */
+export async function confirmInSheet(label: string, sheet: Omit<Sheet<boolean>, 'buttons'>): Promise<boolean> {
+  return (await showSystemSheet({ ...sheet, buttons: [{ label, value: true }] })) ?? false;
+}
+
 export function element<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
   style: string,

@@ -1,7 +1,15 @@
 import { createContext, use, type ComponentType } from 'react';
+import type { CameraProps, PhotoPicker, TextRecognition } from './ports/camera.ts';
 import type { Clock, Locale } from './ports/clock.ts';
 import type { DateTimePickerProps, Dialogs, Haptics } from './ports/controls.ts';
+import type { Files, PhotoFiles } from './ports/files.ts';
+import type { Monitor } from './ports/monitor.ts';
 import type { Network } from './ports/network.ts';
+import type { ParentLock } from './ports/parent-lock.ts';
+import type { Permissions } from './ports/permissions.ts';
+import type { PurchaseService } from './ports/purchases.ts';
+import type { Reminders } from './ports/reminders.ts';
+import type { Printing, Sharing } from './ports/sharing.ts';
 import type { Databases, SecureStore } from './ports/storage.ts';
 
 /** What an entry point hands to the app. There is a port only for what a test cannot run or control. */
@@ -13,12 +21,26 @@ export type Services = {
   /** A random UUID. */
   newId: () => string;
   network: Network;
+  monitor: Monitor;
+
   databases: Databases;
   secureStore: SecureStore;
+  photoFiles: PhotoFiles;
+  files: Files;
+
   dialogs: Dialogs;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   haptics: Haptics;
-  monitor: { report: (area: 'screen' | 'store' | 'sync' | 'recognition', error: unknown) => void };
+
+  permissions: Permissions;
+  Camera: ComponentType<CameraProps>;
+  photoPicker: PhotoPicker;
+  textRecognition: TextRecognition;
+  reminders: Reminders;
+  parentLock: ParentLock;
+  purchases: PurchaseService;
+  sharing: Sharing;
+  printing: Printing;
 };
 
 export const ServicesContext = createContext<Services | undefined>(undefined);

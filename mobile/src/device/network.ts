@@ -1,5 +1,6 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import type { Network } from '../ports/network.ts';
+import { onlyChanges } from './connection-changes.ts';
 
 export function deviceNetwork(serverUrl: string): Network {
   // Left alone, netinfo would probe an address of Google's.
@@ -13,9 +14,6 @@ export function deviceNetwork(serverUrl: string): Network {
   return {
     // Expo's fetch unpacks gzip, and has no time-out of its own to cut a waiting pull short.
     fetch: (url, init) => fetch(url, { credentials: 'omit', ...init }),
-    onChange: (listener) =>
-      addEventListener(({ isConnected }) => {
-        listener(isConnected !== false);
-      }),
+    onChange: (listener) => addEventListener(onlyChanges(listener)),
   };
 }

@@ -1,4 +1,5 @@
-import { instantOf, MINUTE_MS, type WallTime, type Zone } from '@journal/domain/days';
+import { instantOf, type WallTime } from '@journal/domain/days';
+import { zoneNamed } from '../../src/device/clock/zones.ts';
 import type { Clock } from '../../src/ports/clock.ts';
 
 export type TestClock = Clock & {
@@ -26,15 +27,5 @@ export function testClock(): TestClock {
     advance(durationMs) {
       nowMs += durationMs;
     },
-  };
-}
-
-function zoneNamed(timeZone: string): Zone {
-  // Swedish dates read "2027-03-02 20:00".
-  const wallClock = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
-
-  return (instantMs) => {
-    const asIfUtcMs = Date.parse(`${wallClock.format(instantMs).replace(' ', 'T')}Z`);
-    return asIfUtcMs / MINUTE_MS - Math.floor(instantMs / MINUTE_MS);
   };
 }

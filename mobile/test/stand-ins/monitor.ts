@@ -1,8 +1,19 @@
-import type { Services } from '../../src/services.ts';
+import type { Monitor, MonitorArea } from '../../src/ports/monitor.ts';
 
-export type TestMonitor = Services['monitor'] & { reports: { area: string; error: unknown }[] };
+export type TestMonitor = Monitor & { reports: { area: MonitorArea; error: unknown }[] };
 
 export function testMonitor(): TestMonitor {
   const reports: TestMonitor['reports'] = [];
-  return { reports, report: (area, error) => reports.push({ area, error }) };
+  let isOn = true;
+
+  return {
+    reports,
+    report(area, error) {
+      if (isOn) reports.push({ area, error });
+    },
+    isEnabled: () => isOn,
+    setEnabled(isEnabled) {
+      isOn = isEnabled;
+    },
+  };
 }

@@ -2,7 +2,7 @@ import type { WallTime } from '@journal/domain/days';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { DateTimePickerProps } from '../../ports/controls.ts';
-import { deviceLocale } from '../clock.ts';
+import { deviceLocale } from '../locale.ts';
 import { pickInDialogs, type DialogAnswer, type PickerDialog } from './pick-in-dialogs.ts';
 import { fromPickerDate, PICKER_ZONE, toPickerDate } from './picker-date.ts';
 

@@ -1,11 +1,5 @@
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
-import type { Clock, Locale } from '../ports/clock.ts';
-
-export const deviceClock: Clock = {
-  nowMs: () => Date.now(),
-  // Subtracted from zero, because negating UTC's offset would give -0.
-  zone: (instantMs) => 0 - new Date(instantMs).getTimezoneOffset(),
-};
+import type { Locale } from '../ports/clock.ts';
 
 export function deviceLocale(): Locale {
   const [locale] = getLocales();

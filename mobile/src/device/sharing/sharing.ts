@@ -1,0 +1,42 @@
+import { File } from 'expo-file-system';
+import { Linking, PixelRatio, Platform, Share } from 'react-native';
+import type { Sharing } from '../../ports/sharing.ts';
+import { moveToTemporaryFile } from '../files/temporary-files.ts';
+import { devicePermissions } from '../permissions.ts';
+import { captureSize } from './capture-size.ts';
+
+export const deviceSharing: Sharing = {
+  async captureView(view, widthPx, fileName) {
+    const { captureRef } = await import('react-native-view-shot');
+    const isIos = Platform.OS === 'ios';
+
+    const size = captureSize(view.getBoundingClientRect(), widthPx, isIos ? PixelRatio.get() : 1);
+    const captured = await captureRef(view, { format: 'png', ...size });
+
+    // Android gives a uri, and iOS a bare path.
+    return moveToTemporaryFile(isIos ? `file://${captured}` : captured, fileName);
+  },
+
+  async saveToPhotos(imageUri) {
+    if (!(await devicePermissions.request('add-to-photos'))) return 'denied';
+
+    const { Asset } = await import('expo-media-library');
+    await Asset.create(imageUri);
+    return 'saved';
+  },
+
+  async shareFile(uri) {
+    const { shareAsync } = await import('expo-sharing');
+    await shareAsync(uri, { mimeType: new File(uri).type });
+  },
+
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+
+  openLink: (url) =>
+    Linking.openURL(url).then(
+      () => true,
+      () => false,
+    ),
+};
