@@ -7,8 +7,7 @@ import { HOUR_MS } from '@journal/domain/days';
 import type { SyncedDocument } from '@journal/domain/sync/envelope';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
-import { assertOwner, lockFamilyOf, refusalOfOutsider, type Caller } from '../families/access.ts';
-import { findFamilyOf } from '../families/family.ts';
+import { assertOwner, familyOf, lockFamilyOf, type Caller } from '../families/access.ts';
 import { backupKey } from '../files/keys.ts';
 import { readFileIfAny } from '../files/read-files.ts';
 import { ApiError } from '../http/api-error.ts';
@@ -42,10 +41,8 @@ async function plan(db: Db, familyId: string, backedUp: SyncedDocument[], nowMs:
 }
 
 async function readBackup({ db, files, rateLimits }: Context, caller: Caller, id: string): Promise<SyncedDocument[]> {
-  const { accountId, familyId } = caller;
-  const family = await findFamilyOf(db, accountId);
-  if (family?.id !== familyId) throw await refusalOfOutsider(db, accountId);
-  assertOwner(family, caller, 'restore a backup');
+  const { familyId } = caller;
+  assertOwner(await familyOf(db, caller), caller, 'restore a backup');
   await rateLimits.spend(BACKUP_READS_PER_FAMILY, familyId);
 
   const backup = await db

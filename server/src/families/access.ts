@@ -5,7 +5,7 @@ import type { Context } from '../context.ts';
 import type { Db, DbTransaction } from '../db/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
-import { lockFamily, type FamilyRow } from './family.ts';
+import { findFamilyOf, lockFamily, type FamilyRow } from './family.ts';
 
 /** A signed-in adult, and the family that they are in. */
 export interface Caller {
@@ -15,6 +15,10 @@ export interface Caller {
 
 const paramsSchema = z.object({ familyId: z.uuid().toLowerCase() });
 
+export function familyAccessLost(): ApiError {
+  return new ApiError('family-access-lost', 'Access to family lost');
+}
+
 /**
  * The refusal for an account that is not in the family. On `family-access-lost` a phone erases its copy, which may be
  * the only one if the database was restored from before the account existed. So that phone just signs in again.
@@ -23,7 +27,7 @@ export async function refusalOfOutsider(db: Db, accountId: string): Promise<ApiE
   const known =
     (await findAccount(db, accountId)) ??
     (await db.selectFrom('deletedAccounts').select('id').where('id', '=', accountId).executeTakeFirst());
-  return known ? new ApiError('family-access-lost', 'Access to family lost') : signInExpired();
+  return known ? familyAccessLost() : signInExpired();
 }
 
 /** Every route of `scope` then needs its account to be in the family that the path names. */
@@ -36,6 +40,12 @@ export function requireFamilyAccess(scope: App, { db }: Context): void {
     request.caller = { accountId: request.accountId, familyId: params.data.familyId };
     await assertInFamily(db, request.caller);
   });
+}
+
+export async function familyOf(db: Db, { accountId, familyId }: Caller): Promise<FamilyRow> {
+  const family = await findFamilyOf(db, accountId);
+  if (family?.id !== familyId) throw await refusalOfOutsider(db, accountId);
+  return family;
 }
 
 /** Checks access again under the lock, since the caller may have been removed while their request was on its way. */

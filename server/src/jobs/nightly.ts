@@ -1,5 +1,6 @@
 import { backUpIfChanged, removeExpiredBackups } from '../backups/back-up.ts';
 import { forgetDeletedMembers } from '../backups/forget-members.ts';
+import { forgetExpiredLookups } from '../catalogue/cache.ts';
 import type { Context } from '../context.ts';
 import { removeUnusedFiles } from '../files/remove-unused.ts';
 
@@ -19,6 +20,7 @@ export async function runNightly(context: Context, signal?: AbortSignal): Promis
     }
   }
   await removeExpiredRows(context);
+  await forgetExpiredLookups(context);
 
   log.info({ families: families.length, failures }, 'The nightly job finished');
   if (failures > 0) throw new Error(`The nightly job failed for ${failures} of ${families.length} families.`);

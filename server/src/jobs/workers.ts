@@ -8,7 +8,7 @@ import { QUEUES } from './queue.ts';
 const HOUR_S = 60 * 60;
 
 /** A job that fails is tried again, at most an hour apart, for about a week. */
-const PERSISTENT = { retryLimit: 170, retryDelay: 5, retryBackoff: true, retryDelayMax: HOUR_S };
+const PERSISTENT = { retryLimit: 170, retryDelay: 1, retryBackoff: true, retryDelayMax: HOUR_S };
 
 /** One run at a time. If its server dies, the heartbeat stops and another server takes over. */
 const NIGHTLY: Queue = {
