@@ -16,6 +16,7 @@ export const TYPE = {
   timer: { fontFamily: FONT.bold, fontSize: 56, lineHeight: 68 },
   title: { fontFamily: FONT.serifBold, fontSize: 28, lineHeight: 36 },
   heading: { fontFamily: FONT.serifBold, fontSize: 22, lineHeight: 30 },
+  subheading: { fontFamily: FONT.serifBold, fontSize: 19, lineHeight: 26 },
   figure: { fontFamily: FONT.bold, fontSize: 22, lineHeight: 28 },
   excerpt: { fontFamily: FONT.serif, fontSize: 19, lineHeight: 29 },
   body: { fontFamily: FONT.regular, fontSize: 17, lineHeight: 24 },
@@ -23,6 +24,9 @@ export const TYPE = {
   caption: { fontFamily: FONT.regular, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: FONT.bold, fontSize: 14, lineHeight: 20 },
 } as const;
+
+/** Without a line height, which pushes an iOS text input's text off centre. */
+export const INPUT_TYPE = { fontFamily: TYPE.body.fontFamily, fontSize: TYPE.body.fontSize } as const;
 
 export function useIsDark(): boolean {
   return useColorScheme() === 'dark';

@@ -1,0 +1,1 @@
+export { SwitchProfileScreen as default } from '../../../features/profiles/profile-picker-screen.tsx';

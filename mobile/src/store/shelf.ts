@@ -1,0 +1,70 @@
+import { shelfEntryId, type FieldsOf, type ShelfStatus } from '@journal/domain/documents';
+import { indexBooks, titleAuthorKey, type BookIdentity } from '@journal/domain/same-book';
+import { searchKey } from '@journal/domain/search-key';
+import { sql } from 'kysely';
+import { findDocument } from './documents.ts';
+import type { Database, IndexTables } from './tables.ts';
+import type { Writer } from './writer.ts';
+
+/** What a list needs of a book. */
+export type BookSummary = Pick<IndexTables['books'], 'id' | 'title' | 'author' | 'coverImageKey' | 'totalPages'>;
+export type ShelfBook = BookSummary & { status: ShelfStatus };
+
+export const BOOK_SUMMARY_COLUMNS = ['books.id', 'title', 'author', 'coverImageKey', 'totalPages'] as const;
+
+type ShelfFilter = { status?: ShelfStatus; search?: string; bookIds?: readonly string[]; limit?: number };
+
+/** A member's books, the last read first. One that was never read counts from the day it was added. */
+export function listShelf(db: Database, memberId: string, filter: ShelfFilter = {}): Promise<ShelfBook[]> {
+  let query = db
+    .selectFrom('shelfEntries')
+    .innerJoin('books', 'books.id', 'shelfEntries.bookId')
+    .select([...BOOK_SUMMARY_COLUMNS, 'status'])
+    .where('memberId', '=', memberId)
+    .orderBy((entry) => {
+      const lastReadMs = entry
+        .selectFrom('readings')
+        .select((reading) => reading.fn.max('startMs').as('lastReadMs'))
+        .whereRef('readings.bookId', '=', 'shelfEntries.bookId')
+        .where('readings.memberId', '=', memberId);
+      return entry.fn.coalesce(lastReadMs, 'addedMs');
+    }, 'desc')
+    .orderBy('title');
+
+  if (filter.status) query = query.where('status', '=', filter.status);
+  if (filter.search) query = query.where(sql<boolean>`instr(searchKey, ${searchKey(filter.search)})`);
+  if (filter.bookIds) query = query.where('bookId', 'in', filter.bookIds);
+  if (filter.limit) query = query.limit(filter.limit);
+  return query.execute();
+}
+
+/** The family's own copy of a book, whether or not it is on a shelf. */
+export async function findSameBook(db: Database, book: BookIdentity): Promise<BookSummary | null> {
+  const candidates = await db
+    .selectFrom('books')
+    .select([...BOOK_SUMMARY_COLUMNS, 'isbn'])
+    .where((row) => row('titleAuthorKey', '=', titleAuthorKey(book)).or('isbn', '=', book.isbn ?? null))
+    .orderBy('id')
+    .execute();
+  return indexBooks(candidates).find(book) ?? null;
+}
+
+/** Puts a book on a shelf with the status that someone chose. */
+export async function setShelfStatus(
+  writer: Writer,
+  { memberId, bookId, status }: Omit<FieldsOf<'shelfEntry'>, 'createdAt'>,
+): Promise<void> {
+  const id = shelfEntryId(memberId, bookId);
+  const createdAt = (await findDocument(writer.db, 'shelfEntry', id))?.createdAt ?? writer.nowIso;
+  await writer.put('shelfEntry', [{ id, fields: { memberId, bookId, status, createdAt } }]);
+}
+
+/** The id of the family's copy of a book, which is created if they have none. It is put on no shelf. */
+export async function findOrCreateBook(writer: Writer, book: Omit<FieldsOf<'book'>, 'createdAt'>): Promise<string> {
+  const existing = await findSameBook(writer.db, book);
+  if (existing) return existing.id;
+
+  const id = writer.newId();
+  await writer.put('book', [{ id, fields: { ...book, createdAt: writer.nowIso } }]);
+  return id;
+}

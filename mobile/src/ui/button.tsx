@@ -1,0 +1,78 @@
+import type { Icon } from 'phosphor-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Text, type Tone } from './text.tsx';
+import { RADIUS, SPACE, TOUCH, useColors } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+const TONES = { primary: 'onPrimary', secondary: 'primary', quiet: 'primary', danger: 'danger' } as const;
+
+type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof TONES;
+  icon?: Icon;
+  /** For what a child presses. */
+  large?: boolean;
+  /** Shares a row equally with its siblings. */
+  grow?: boolean;
+  disabled?: boolean;
+  busy?: boolean;
+};
+
+export function Button({ label, kind = 'primary', icon: Glyph, large, grow, busy, ...props }: ButtonProps): ReactNode {
+  const colors = useColors();
+  const tone = TONES[kind];
+
+  return (
+    <Touchable
+      label={label}
+      onPress={props.onPress}
+      disabled={props.disabled || busy}
+      aria-busy={busy}
+      style={[
+        styles.button,
+        kind === 'primary' && [styles.tall, { backgroundColor: colors.primary }],
+        kind === 'secondary' && [styles.tall, styles.outlined, { borderColor: colors.primary }],
+        large && styles.large,
+        grow && styles.grow,
+      ]}
+    >
+      {busy && <ActivityIndicator color={colors[tone]} />}
+      {Glyph && !busy && <Glyph size={22} color={colors[tone]} weight="bold" />}
+      <Text variant="strong" tone={tone} centered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+type IconButtonProps = { label: string; icon: Icon; onPress: () => void; tone?: Tone; disabled?: boolean };
+
+export function IconButton({ icon: Glyph, tone = 'primary', ...props }: IconButtonProps): ReactNode {
+  const colors = useColors();
+
+  return (
+    <Touchable style={styles.iconButton} {...props}>
+      <Glyph size={24} color={colors[tone]} weight="bold" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.pill,
+  },
+  tall: { minHeight: 56 },
+  large: { minHeight: TOUCH.child },
+  grow: { flex: 1 },
+  outlined: { borderWidth: 1.5 },
+  label: { flexShrink: 1 },
+  iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,59 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../services.ts';
+import { Avatar } from './art/avatar.tsx';
+import { Text } from './text.tsx';
+import { RADIUS, SPACE, useColors } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+type Props = {
+  name: string;
+  avatarKey: string;
+  role: 'radio' | 'checkbox';
+  selected: boolean;
+  hidesName?: boolean;
+  onPress: () => void;
+};
+
+/** A face to choose. */
+export function MemberTile({ name, avatarKey, role, selected, hidesName, onPress }: Props): ReactNode {
+  const colors = useColors();
+  const { haptics } = useServices();
+
+  function choose(): void {
+    haptics.selected();
+    onPress();
+  }
+
+  return (
+    <Touchable label={name} role={role} aria-checked={selected} onPress={choose} style={styles.tile}>
+      <View style={[styles.ring, { borderColor: selected ? colors.primary : 'transparent' }]}>
+        <Avatar avatarKey={avatarKey} size={56} />
+        {selected && <Tick />}
+      </View>
+      {!hidesName && (
+        <Text variant={selected ? 'label' : 'caption'} centered numberOfLines={2}>
+          {name}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** Marks the corner of what is chosen, so that colour is not the only sign. */
+export function Tick(): ReactNode {
+  const colors = useColors();
+
+  return (
+    <View style={[styles.tick, { backgroundColor: colors.primary, borderColor: colors.background }]}>
+      <CheckIcon size={12} color={colors.onPrimary} weight="bold" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', gap: SPACE.xs, maxWidth: 104, padding: 2, borderRadius: RADIUS.field },
+  ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.pill },
+  tick: { position: 'absolute', end: -2, bottom: -2, padding: 4, borderWidth: 2, borderRadius: RADIUS.pill },
+});

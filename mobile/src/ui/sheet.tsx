@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Button } from './button.tsx';
+import { Column, Row } from './layout.tsx';
+import { Screen, type ScreenProps } from './screen.tsx';
+import { Text } from './text.tsx';
+import { useColors } from './theme.ts';
+
+type Props = Pick<ScreenProps, 'top' | 'footer' | 'body' | 'children'> & { title: string; onClose: () => void };
+
+/** A native sheet for choosing something without leaving a form. It is open for as long as it is mounted. */
+export function Sheet({ title, onClose, top, ...screen }: Props): ReactNode {
+  const colors = useColors();
+
+  const header = (
+    <>
+      <Row>
+        <Column grow>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+        </Column>
+        <Button kind="quiet" label="Done" onPress={onClose} />
+      </Row>
+      {top}
+    </>
+  );
+
+  return (
+    <Modal
+      animationType="slide"
+      presentationStyle="pageSheet"
+      allowSwipeDismissal
+      backdropColor={colors.background}
+      onRequestClose={onClose}
+    >
+      {/* A sheet has insets of its own. */}
+      <SafeAreaProvider>
+        <Screen top={header} {...screen} />
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
