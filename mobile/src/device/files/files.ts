@@ -3,6 +3,7 @@ import type { Files } from '../../ports/files.ts';
 import type { Network } from '../../ports/network.ts';
 import { explainFailedDownload } from './failed-download.ts';
 import { removeIfPresent, temporaryFile } from './temporary-files.ts';
+import { unlessAborted } from './unless-aborted.ts';
 
 export function deviceFiles(serverUrl: string, network: Network): Files {
   return {
@@ -26,7 +27,8 @@ export function deviceFiles(serverUrl: string, network: Network): Files {
       });
 
       try {
-        await task.downloadAsync();
+        // On Android, a task that is cancelled between two reads never settles.
+        await unlessAborted(task.downloadAsync(), signal);
         return { ok: true, uri: file.uri };
       } catch (error) {
         removeIfPresent(file.parentDirectory);

@@ -1,7 +1,8 @@
 import type { ImageResult } from 'expo-image-manipulator';
 import type { PhotoKind } from '../../ports/files.ts';
 
-export const LONGEST_SIDE_PX: Record<PhotoKind, number> = { cover: 1_200, page: 2_048, background: 2_048 };
+// At this size and quality even a photo of pure noise is well within the server's limits.
+const LONGEST_SIDE_PX: Record<PhotoKind, number> = { cover: 1_200, page: 2_048, background: 2_048 };
 const JPEG_QUALITY = 0.7;
 
 /** A copy in the cache. It is encoded afresh from its pixels, so it has none of the source's tags, such as its location. */

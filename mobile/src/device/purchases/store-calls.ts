@@ -17,6 +17,11 @@ export function requestFor({ product, googleToken }: Offer, familyId: string): E
   return { type: 'subs', request: { google: { skus: [sku], subscriptionOffers, obfuscatedAccountId: familyId } } };
 }
 
+export async function fetchRestored(iap: Iap): Promise<Transaction[]> {
+  await iap.restorePurchases();
+  return paidAmong(iap, await iap.getAvailablePurchases());
+}
+
 export async function fetchUnfinished(iap: Iap, store: StoreName): Promise<Transaction[]> {
   if (store === 'apple') return paidAmong(iap, await iap.getPendingTransactionsIOS());
 

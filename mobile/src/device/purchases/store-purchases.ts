@@ -1,9 +1,11 @@
 import { PRODUCT_IDS, type Period, type StoreName } from '@journal/domain/api/purchases';
-import { once } from 'es-toolkit/function';
+import { noop, once } from 'es-toolkit/function';
 import type { Purchase } from 'expo-iap';
 import type { PurchaseResult, PurchaseService, Transaction } from '../../ports/purchases.ts';
+import { errorCodeOf } from '../error-code.ts';
 import { outcomeOfError } from './outcomes.ts';
-import { fetchOffers, fetchUnfinished, paidAmong, requestFor, type Iap } from './store-calls.ts';
+import { fetchOffers, fetchRestored, fetchUnfinished, paidAmong, requestFor, type Iap } from './store-calls.ts';
+import { storeConnection } from './store-connection.ts';
 
 type Phone = { store: StoreName; loadIap: () => Promise<Iap>; openLink: (url: string) => Promise<boolean> };
 
@@ -14,40 +16,25 @@ const MANAGEMENT_URLS: Record<StoreName, string> = {
 
 export function storePurchases({ store, loadIap, openLink }: Phone): PurchaseService {
   const listeners = new Set<(transaction: Transaction) => void>();
+  const withStore = storeConnection(once(loadAndListen));
   let openSheet: { productId: string; resolve: (result: PurchaseResult) => void } | undefined;
 
-  function closeSheet(result: PurchaseResult): void {
-    openSheet?.resolve(result);
-    openSheet = undefined;
-  }
-
-  function hear(iap: Iap, purchase: Purchase): void {
-    const [transaction] = paidAmong(iap, [purchase]);
-
-    if (purchase.productId === openSheet?.productId) {
-      closeSheet(transaction ? { outcome: 'purchased', transaction } : { outcome: 'pending' });
-    } else if (transaction) {
-      for (const listener of listeners) listener(transaction);
-    }
-  }
-
-  const loadAndListen = once(async () => {
+  async function loadAndListen(): Promise<Iap> {
     const iap = await loadIap();
-    iap.purchaseUpdatedListener((purchase) => hear(iap, purchase));
-    iap.purchaseErrorListener((error) => closeSheet({ outcome: outcomeOfError(error) }));
-    return iap;
-  });
 
-  /** Before every call, since Google Play can drop the connection. While there is one, it does nothing. */
-  async function connect(): Promise<Iap> {
-    const iap = await loadAndListen();
-    await iap.initConnection();
+    iap.purchaseUpdatedListener((purchase) => {
+      const result = resultOf(iap, purchase);
+      if (purchase.productId === openSheet?.productId) closeSheet(result);
+      else if (result.outcome === 'purchased') for (const listener of listeners) listener(result.transaction);
+    });
+    iap.purchaseErrorListener((error) => {
+      // A failure to fetch the prices comes here too, and says nothing about an open sheet.
+      if (errorCodeOf(error) !== 'query-product') closeSheet({ outcome: outcomeOfError(error) });
+    });
     return iap;
   }
 
-  async function showSheet(period: Period, familyId: string): Promise<void> {
-    const iap = await connect();
-
+  async function showSheet(iap: Iap, period: Period, familyId: string): Promise<void> {
     // Apple swaps one subscription of a group for another. Google would bill for both.
     const [owned] = store === 'google' ? await iap.getAvailablePurchases() : [];
     if (owned) return closeSheet({ outcome: owned.purchaseState === 'pending' ? 'pending' : 'already-owned' });
@@ -55,51 +42,50 @@ export function storePurchases({ store, loadIap, openLink }: Phone): PurchaseSer
     const offer = (await fetchOffers(iap)).find(({ product }) => product.period === period);
     if (!offer) return closeSheet({ outcome: 'failed' });
 
-    // The outcome comes to the listeners, except that on iOS they are not told of a transaction a second time.
+    // The listeners close the sheet, unless Apple answers with a transaction that they have heard before, or with the
+    // running subscription's when the new period starts later.
     const [returned] = [await iap.requestPurchase(requestFor(offer, familyId))].flat();
-    if (returned && openSheet) hear(iap, returned);
+    if (returned) closeSheet(resultOf(iap, returned));
+  }
+
+  function closeSheet(result: PurchaseResult): void {
+    openSheet?.resolve(result);
+    openSheet = undefined;
   }
 
   return {
     store,
-
     async getProducts() {
-      const offers = await connect()
-        .then(fetchOffers)
-        .catch(() => []);
+      const offers = await withStore(fetchOffers).catch(() => []);
       return offers.map(({ product }) => product);
     },
-
     purchase: (period, familyId) =>
       new Promise((resolve) => {
         if (openSheet) return resolve({ outcome: 'cancelled' });
 
         openSheet = { productId: PRODUCT_IDS[period], resolve };
-        showSheet(period, familyId).catch((error) => closeSheet({ outcome: outcomeOfError(error) }));
+        const shown = withStore((iap) => showSheet(iap, period, familyId));
+        shown.catch((error) => closeSheet({ outcome: outcomeOfError(error) }));
       }),
-
     async restore() {
       try {
-        const iap = await connect();
-        await iap.restorePurchases();
-        return { outcome: 'restored', transactions: paidAmong(iap, await iap.getAvailablePurchases()) };
+        return { outcome: 'restored', transactions: await withStore(fetchRestored) };
       } catch (error) {
         return { outcome: outcomeOfError(error) === 'cancelled' ? 'cancelled' : 'failed' };
       }
     },
-
-    getUnfinished: () =>
-      connect()
-        .then((iap) => fetchUnfinished(iap, store))
-        .catch(() => []),
-
+    getUnfinished: () => withStore((iap) => fetchUnfinished(iap, store)).catch(() => []),
     onTransaction(listener) {
       listeners.add(listener);
-      // If the store is out of reach now, the next call connects.
-      connect().catch(() => undefined);
+      // Nothing is heard without a connection. If the store is out of reach now, the next call makes one.
+      withStore(noop).catch(noop);
       return () => listeners.delete(listener);
     },
-
     openManagement: () => openLink(MANAGEMENT_URLS[store]),
   };
+}
+
+function resultOf(iap: Iap, purchase: Purchase): PurchaseResult {
+  const [transaction] = paidAmong(iap, [purchase]);
+  return transaction ? { outcome: 'purchased', transaction } : { outcome: 'pending' };
 }

@@ -1,6 +1,6 @@
-import { File } from 'expo-file-system';
 import { Linking, PixelRatio, Platform, Share } from 'react-native';
 import type { Sharing } from '../../ports/sharing.ts';
+import { mimeTypeOf } from '../files/file-name.ts';
 import { moveToTemporaryFile } from '../files/temporary-files.ts';
 import { devicePermissions } from '../permissions.ts';
 import { captureSize } from './capture-size.ts';
@@ -27,7 +27,7 @@ export const deviceSharing: Sharing = {
 
   async shareFile(uri) {
     const { shareAsync } = await import('expo-sharing');
-    await shareAsync(uri, { mimeType: new File(uri).type });
+    await shareAsync(uri, { mimeType: mimeTypeOf(uri) });
   },
 
   async shareText(text) {
