@@ -1,12 +1,13 @@
 import { fastifyCompress } from '@fastify/compress';
 import { fastify } from 'fastify';
-import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Config } from './config.ts';
 import { closeContext, createContext, openContext } from './context.ts';
 import type { App } from './http/app.ts';
 import { refuseUnknownRoute, replyWithError } from './http/error-replies.ts';
 import { drainOnClose } from './http/drain.ts';
 import { loggerOptions } from './http/logging.ts';
+import { compileValidator } from './http/validation.ts';
 import { startWorkers } from './jobs/workers.ts';
 import { registerRoutes } from './routes.ts';
 import type { Services } from './services.ts';
@@ -39,7 +40,7 @@ export async function buildApp(config: Config, services: Services): Promise<App>
   app.addHook('preClose', () => context.news.close());
   app.addHook('onClose', () => closeContext(context));
 
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileValidator);
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler(refuseUnknownRoute);
   app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });

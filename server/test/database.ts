@@ -26,7 +26,7 @@ export async function createTestDatabase(original?: TestDatabase): Promise<TestD
     name,
     url: url.href,
     cutConnections: () =>
-      administer(`select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`),
+      administer(`select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`),
     allowConnections: (isAllowed) => administer(`alter database ${name} allow_connections ${String(isAllowed)}`),
     drop: () => administer(`drop database if exists ${name} with (force)`),
   };

@@ -1,5 +1,7 @@
 import type { ErrorCode } from '@journal/domain/api/errors';
 
+export const NOT_UNDERSTOOD = 'The server did not understand the app. Update the app and try again.';
+
 /** A refusal. The phone shows `message`, so it is written for a parent. */
 export class ApiError extends Error {
   readonly code: ErrorCode;

@@ -1,9 +1,7 @@
 import { ERROR_STATUS } from '@journal/domain/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isConnectionError } from '../db/database.ts';
-import { ApiError } from './api-error.ts';
-
-const NOT_UNDERSTOOD = 'The server did not understand the app. Update the app and try again.';
+import { ApiError, NOT_UNDERSTOOD } from './api-error.ts';
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message } = toApiError(error, request);
@@ -24,7 +22,6 @@ function isFileStoreError(error: Error): boolean {
 
 function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
-  if (error.validation) return new ApiError('invalid-request', error.validation[0]?.message ?? NOT_UNDERSTOOD);
 
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     const limitMb = request.routeOptions.bodyLimit / 1024 ** 2;

@@ -13,5 +13,8 @@ export async function missingPhotoKeys({ db, files }: Context, familyId: string)
   const stored = await listFamilyFiles(files, familyId);
 
   const storedKeys = new Set(stored.map(({ key }) => key));
-  return named.map(({ key }) => key).filter((key) => !storedKeys.has(key));
+  return named
+    .map(({ key }) => key)
+    .filter((key) => !storedKeys.has(key))
+    .sort();
 }
