@@ -13,11 +13,14 @@ const fakeProofSchema = z.object({
 
 /** Believes the proofs that the phone's fake store makes. They never renew, so there are no notifications. */
 export function fakeStores(): Stores {
-  const store: Store = { verifyProof, verifyNotification: async () => 'invalid' };
+  const store: Store = {
+    verifyProof: (proof) => Promise.resolve(readProof(proof)),
+    verifyNotification: () => Promise.resolve('invalid'),
+  };
   return { apple: store, google: store };
 }
 
-async function verifyProof(proof: string): Promise<Statement | 'invalid'> {
+function readProof(proof: string): Statement | 'invalid' {
   try {
     const { transactionId, productId, purchasedAtMs } = fakeProofSchema.parse(JSON.parse(proof));
     const boughtAt = new Date(purchasedAtMs);

@@ -7,12 +7,12 @@ export function sampleCatalogue(): Catalogue {
   const booksByIsbn = new Map(SAMPLE_BOOKS.map((book) => [book.isbn, book]));
 
   return {
-    async findBook(isbn) {
+    findBook(isbn) {
       const book = booksByIsbn.get(isbn);
-      if (!book) return null;
+      if (!book) return Promise.resolve(null);
 
       const { title, author, publisher, totalPages } = book;
-      return { title, author, publisher, totalPages, coverId: isbn };
+      return Promise.resolve({ title, author, publisher, totalPages, coverId: isbn });
     },
 
     async findCover(isbn) {

@@ -3,8 +3,8 @@ import { purchaseRequestSchema, storeNameSchema, type StoreName } from '@journal
 import { MINUTE_MS } from '@journal/domain/days';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
-import { familyAccessLost } from '../families/access.ts';
-import { findFamilyOf, toFamily } from '../families/family.ts';
+import { familyOf } from '../families/access.ts';
+import { toFamily } from '../families/family.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { App } from '../http/app.ts';
 import { recordStatement } from './record-statement.ts';
@@ -31,8 +31,7 @@ export function purchaseRoutes(familyScope: App, context: Context): void {
     }
 
     const holderId = await recordStatement(context, store, statement, caller.familyId);
-    const family = await findFamilyOf(context.db, caller.accountId);
-    if (family?.id !== caller.familyId) throw familyAccessLost();
+    const family = await familyOf(context.db, caller);
     if (family.id !== holderId) throw new ApiError('purchase-taken', 'This subscription belongs to another family.');
     return toFamily(family, context.clock.nowMs());
   });
