@@ -10,7 +10,7 @@ const KEEP_MISS_MS = DAY_MS;
 /** Open Library allows 180 requests a minute, and a minute overlaps at most three of these periods. */
 export const LOOKUPS_IN_ALL = { name: 'catalogue', tries: 60, periodMs: 30_000 };
 /** 500 books with their covers, which leaves most of the hour's allowance to everyone else. */
-export const LOOKUPS_PER_ACCOUNT = { name: 'catalogue-account', tries: 1_000, periodMs: HOUR_MS };
+const LOOKUPS_PER_ACCOUNT = { name: 'catalogue-account', tries: 1_000, periodMs: HOUR_MS };
 
 export async function lookUpBook(context: Context, accountId: string, isbn: string): Promise<CatalogueEntry | null> {
   const { catalogue, clock, db } = context;
