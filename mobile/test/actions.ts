@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router, type Href } from 'expo-router';
 import { AppState } from 'react-native';
 
 // What a user does. Each waits for its control to appear.
@@ -42,4 +43,9 @@ export async function comeBack() {
     ([event], index) => event === 'change' && results[index].value.remove.mock.calls.length === 0,
   );
   await act(() => listening.forEach(([, listener]) => listener('active')));
+}
+
+/** Follows a link, for a test that is not about the way to a screen. */
+export async function goTo(href: Href) {
+  await act(() => router.navigate(href));
 }

@@ -1,6 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { tap, type } from '../../../test/actions.ts';
+import { goTo, tap, type } from '../../../test/actions.ts';
 import { aCheckIn, dad, mia } from '../../../test/journal.ts';
 import { openApp, restartApp } from '../../../test/render-app.tsx';
 
@@ -12,7 +11,7 @@ async function openNewMember() {
 
 async function openEditorOf(member, journal) {
   const phone = await openApp({ journal });
-  router.navigate({ pathname: '/member', params: { id: member.id } });
+  await goTo({ pathname: '/member', params: { id: member.id } });
   return phone;
 }
 
