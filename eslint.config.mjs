@@ -86,12 +86,15 @@ export default defineConfig(
     extends: [typescript.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: ROOT } },
     rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
       'import/no-restricted-paths': ['error', { basePath: ROOT, zones: IMPORT_ZONES }],
     },
   },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['/phone.ts$'] }] } },
   {
     name: 'source that runs on the phone',
     files: ['domain/src/**', 'mobile/src/**', 'mobile/index.ts'].map((path) => [path, ...TYPESCRIPT]),
