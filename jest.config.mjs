@@ -35,15 +35,31 @@ function phone(platform, { watchPlugins, passWithNoTests, ...preset }) {
   };
 }
 
+function screenTests(platform, preset) {
+  return { ...phone(platform, preset), displayName: platform, testMatch: ['<rootDir>/mobile/**/*.test.tsx'] };
+}
+
+/** Jest starts the server once for both platforms, and only if it is to run one of these. */
+function acceptanceChecks(platform, preset) {
+  const project = phone(platform, preset);
+
+  return {
+    ...project,
+    displayName: `${platform}-acceptance`,
+    testMatch: ['<rootDir>/e2e/acceptance/**/*.test.tsx'],
+    globalSetup: '<rootDir>/e2e/support/jest-start-server.cjs',
+    globalTeardown: '<rootDir>/e2e/support/jest-stop-server.cjs',
+    setupFilesAfterEnv: [...project.setupFilesAfterEnv, '<rootDir>/e2e/support/jest-node-fetch.ts'],
+  };
+}
+
 // Jest runs the screens: every *.test.tsx. Vitest runs what needs no React Native: every *.test.ts.
 export default {
   testTimeout: 120_000,
-  projects: Object.entries({ ios, android }).flatMap(([platform, preset]) => [
-    { ...phone(platform, preset), displayName: platform, testMatch: ['<rootDir>/mobile/**/*.test.tsx'] },
-    {
-      ...phone(platform, preset),
-      displayName: `${platform}-acceptance`,
-      testMatch: ['<rootDir>/e2e/acceptance/**/*.test.tsx'],
-    },
-  ]),
+  projects: [
+    screenTests('ios', ios),
+    screenTests('android', android),
+    acceptanceChecks('ios', ios),
+    acceptanceChecks('android', android),
+  ],
 };
