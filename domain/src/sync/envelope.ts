@@ -43,6 +43,10 @@ export function groupOf(fieldName: string): string[] {
 /** A field that was never written has -1, so that any value beats it. */
 export function stampOf(document: SyncedDocument, fieldName: string): number {
   const written = groupOf(fieldName).filter((name) => Object.hasOwn(document, name));
-  const stamps = new Map(Object.entries(document.stamps ?? {}));
-  return Math.max(-1, ...written.map((name) => stamps.get(name) ?? document.stamp));
+  return Math.max(-1, ...written.map((name) => ownStamp(document, name) ?? document.stamp));
+}
+
+/** A field may be called "constructor", which every object inherits. */
+function ownStamp({ stamps }: SyncedDocument, fieldName: string): number | undefined {
+  return stamps && Object.hasOwn(stamps, fieldName) ? stamps[fieldName] : undefined;
 }
