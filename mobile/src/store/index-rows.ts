@@ -1,5 +1,6 @@
 import { localStartOf } from '@journal/domain/days';
 import { isLive, type Book, type CheckIn, type Excerpt, type ShelfEntry } from '@journal/domain/documents';
+import { photoKeySchema, photoKeysOf } from '@journal/domain/photo-key';
 import { readerIdsOf } from '@journal/domain/readers';
 import { titleAuthorKey } from '@journal/domain/same-book';
 import { searchKey } from '@journal/domain/search-key';
@@ -8,7 +9,7 @@ import type { IndexTables } from './tables.ts';
 
 export type IndexRows = { [Table in keyof IndexTables]: IndexTables[Table][] };
 
-export const INDEX_TABLES = ['readings', 'books', 'shelfEntries', 'excerpts'] as const;
+export const INDEX_TABLES = ['readings', 'books', 'shelfEntries', 'excerpts', 'photoUses'] as const;
 
 export function indexRowsOf(documents: readonly SyncedDocument[]): IndexRows {
   return {
@@ -16,6 +17,7 @@ export function indexRowsOf(documents: readonly SyncedDocument[]): IndexRows {
     books: documents.filter((document) => isLive(document, 'book')).map(bookRow),
     shelfEntries: documents.filter((document) => isLive(document, 'shelfEntry')).map(shelfEntryRow),
     excerpts: documents.filter((document) => isLive(document, 'excerpt')).map(excerptRow),
+    photoUses: documents.flatMap(photoUseRows),
   };
 }
 
@@ -69,6 +71,12 @@ function excerptRow(excerpt: Excerpt): IndexTables['excerpts'] {
     createdMs: Date.parse(excerpt.createdAt),
     searchKey: searchKeyOfAll([excerpt.text, excerpt.note]),
   };
+}
+
+/** The server checks no field of a type that it doesn't know, so a key in one could be any text. */
+function photoUseRows(document: SyncedDocument): IndexTables['photoUses'][] {
+  const keys = photoKeysOf(document).filter((key) => photoKeySchema.safeParse(key).success);
+  return keys.map((key) => ({ id: document.id, key }));
 }
 
 /** A search key holds no line break, so a search never matches across two of the texts. */

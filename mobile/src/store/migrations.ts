@@ -7,7 +7,7 @@ const MIGRATIONS = [
     `create table documents (id text primary key, type text not null, body text not null)`,
     `create index documentsByType on documents (type)`,
     `create table outbox (id text primary key, refusal text, serverCopy text)`,
-    `create table photoUploads (key text primary key, refusal text)`,
+    `create table photoUploads (key text primary key, failures integer not null, refusal text)`,
     `create table settings (key text primary key, value text not null)`,
 
     `create table readings (
@@ -35,6 +35,10 @@ const MIGRATIONS = [
       searchKey text not null
     )`,
     `create index excerptsByMember on excerpts (memberId, createdMs)`,
+
+    `create table photoUses (id text not null, key text not null)`,
+    `create index photoUsesById on photoUses (id)`,
+    `create index photoUsesByKey on photoUses (key)`,
   ],
 ];
 

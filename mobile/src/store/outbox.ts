@@ -77,8 +77,8 @@ export async function recordVerdicts(db: Database, pushed: SyncedDocument[], ver
 
 /** Documents and photos that exist only on this phone, refused ones included. */
 export async function countUnsent(db: Database): Promise<number> {
-  const { count } = await db
-    .selectNoFrom(sql<number>`(select count(*) from outbox) + (select count(*) from photoUploads)`.as('count'))
-    .executeTakeFirstOrThrow();
+  const documents = sql`(select count(*) from outbox)`;
+  const photos = sql`(select count(distinct key) from photoUploads cross join photoUses using (key))`;
+  const { count } = await db.selectNoFrom(sql<number>`${documents} + ${photos}`.as('count')).executeTakeFirstOrThrow();
   return count;
 }

@@ -20,3 +20,6 @@ export const LAST_SYNCED_MS = defineSetting('lastSyncedMs', z.number().nullable(
 
 /** The family as the server last told it. */
 export const FAMILY = defineSetting('family', familySchema.nullable(), null);
+
+/** When this phone last asked which photos the server lacks. */
+export const PHOTOS_CHECKED_MS = defineSetting('photosCheckedMs', z.number().nullable(), null);

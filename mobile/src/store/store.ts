@@ -38,7 +38,7 @@ export async function openStore({ databases, clock, newId }: StoreServices, fami
   const listeners = new Set<(change: Change) => void>();
 
   const transact: Store['transact'] = async (source, work) => {
-    const change: Change = { source, documents: [], settingKeys: [] };
+    const change: Change = { source, documents: [], settingKeys: [], photoKeys: [] };
     const result = await db.transaction().execute((transaction) => work(recordingTransaction(transaction, change)));
 
     for (const listener of listeners) listener(change);

@@ -9,8 +9,8 @@ export type Tables = IndexTables & {
   documents: { id: string; type: string; body: string };
   /** Documents that the server has not accepted yet. One with a `refusal` waits for the user. */
   outbox: { id: string; refusal: string | null; serverCopy: string | null };
-  /** Photos that the server does not have yet. */
-  photoUploads: { key: string; refusal: string | null };
+  /** Photos that the server does not have yet. One with a `refusal` waits for the user. */
+  photoUploads: { key: string; failures: number; refusal: string | null };
   /** What only this phone knows, as JSON. */
   settings: { key: string; value: string };
 };
@@ -56,4 +56,6 @@ export type IndexTables = {
     createdMs: number;
     searchKey: string;
   };
+  /** The photos that each document names. */
+  photoUses: { id: string; key: string };
 };

@@ -32,6 +32,11 @@ export function isApiError(error: unknown, ...codes: (ErrorCode | 'unreachable')
   return error instanceof ApiError && codes.some((code) => code === error.code);
 }
 
+/** No connection, or a lock-out: neither is a fault of the app's. */
+export function isEverydayFailure(error: unknown): boolean {
+  return isApiError(error, 'unreachable', 'unavailable', 'sign-in-expired', 'family-access-lost');
+}
+
 export function unreachable(): ApiError {
   return new ApiError('unreachable', 'The server cannot be reached. Check your connection and try again.');
 }

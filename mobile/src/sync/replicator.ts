@@ -12,7 +12,14 @@ import { isEqual } from 'es-toolkit/predicate';
 import type { Clock } from '../ports/clock.ts';
 import { readDocuments } from '../store/documents.ts';
 import { markAllPending, nextToPush, recordVerdicts, retryRefused } from '../store/outbox.ts';
-import { CLOCK_OFFSET_MS, CURSOR, FAMILY, LAST_SYNCED_MS, type Cursor } from '../store/replica-state.ts';
+import {
+  CLOCK_OFFSET_MS,
+  CURSOR,
+  FAMILY,
+  LAST_SYNCED_MS,
+  PHOTOS_CHECKED_MS,
+  type Cursor,
+} from '../store/replica-state.ts';
 import { readSetting } from '../store/settings.ts';
 import type { Store } from '../store/store.ts';
 import type { Transaction } from '../store/transaction.ts';
@@ -42,6 +49,7 @@ export function createReplicator(store: Store, api: Api, clock: Clock): Replicat
       await store.transact('local', async ({ db, saveSetting }) => {
         await markAllPending(db);
         await saveSetting(CURSOR, CURSOR.fallback);
+        await saveSetting(PHOTOS_CHECKED_MS, null);
       });
       return undefined;
     }

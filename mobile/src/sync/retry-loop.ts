@@ -1,6 +1,9 @@
 const FIRST_BACKOFF_MS = 1_000;
 const LONGEST_BACKOFF_MS = 30_000;
 
+/** Says when to run it next: at once, after a backoff, or only when the loop is woken. */
+export type Step = (signal: AbortSignal) => Promise<'again' | 'later' | 'idle'>;
+
 export type RetryLoop = {
   /** There may be work: ends a rest or a backoff. */
   wake: () => void;
@@ -9,11 +12,8 @@ export type RetryLoop = {
   stop: () => Promise<void>;
 };
 
-/** Runs `step` until it says "idle", and again when woken. After a failure it backs off. */
-export function startRetryLoop(
-  step: (signal: AbortSignal) => Promise<'again' | 'idle'>,
-  onFailure: (error: unknown) => void,
-): RetryLoop {
+/** Runs `step` over and over. After a failure it backs off. */
+export function startRetryLoop(step: Step, onFailure: (error: unknown) => void): RetryLoop {
   let isStopped = false;
   let failures = 0;
   let running = new AbortController();
@@ -24,19 +24,18 @@ export function startRetryLoop(
     // Made before the step, so that a wake during the step is not missed.
     const woken = new Promise<void>((resolve) => (wake = resolve));
 
-    try {
-      const outcome = await step(running.signal);
-      failures = 0;
-      if (outcome === 'idle') await woken;
-    } catch (error) {
-      if (running.signal.aborted) return;
+    const outcome = await step(running.signal).catch((error) => {
+      if (!running.signal.aborted) onFailure(error);
+      return 'later';
+    });
+    if (running.signal.aborted) return;
 
-      failures += 1;
-      onFailure(error);
-      const timer = setTimeout(wake, backoffMs(failures));
-      await woken;
-      clearTimeout(timer);
-    }
+    failures = outcome === 'later' ? failures + 1 : 0;
+    if (outcome === 'again') return;
+
+    const timer = outcome === 'later' ? setTimeout(wake, backoffMs(failures)) : undefined;
+    await woken;
+    clearTimeout(timer);
   }
 
   async function run(): Promise<void> {

@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../services.ts';
+import { CURSOR } from '../store/replica-state.ts';
 import type { Store } from '../store/store.ts';
+import type { Change } from '../store/transaction.ts';
 import type { Api } from './api.ts';
-import { isApiError } from './http.ts';
+import { isApiError, isEverydayFailure } from './http.ts';
 import { createReplicator } from './replicator.ts';
-import { startRetryLoop, type RetryLoop } from './retry-loop.ts';
+import { startRetryLoop, type RetryLoop, type Step } from './retry-loop.ts';
 
 export type SyncStatus = {
   /** Whether the last request reached our server. */
@@ -22,13 +24,21 @@ export type Sync = {
   stop: () => Promise<void>;
 };
 
+/** Each runs in a loop of its own, so none waits for another. */
+export type SyncTask = { step: Step; wakesOn: (change: Change) => boolean };
+
 export type SyncServices = Pick<Services, 'clock' | 'network' | 'monitor'>;
 
-export function createSync({ clock, network, monitor }: SyncServices, store: Store, api: Api): Sync {
+export function createSync(
+  { clock, network, monitor }: SyncServices,
+  store: Store,
+  api: Api,
+  photoTasks: SyncTask[],
+): Sync {
   const replicator = createReplicator(store, api, clock);
   const status = createStore<SyncStatus>(() => ({ connection: 'connecting', progress: 0 }));
-  let loops: RetryLoop[] = [];
-  let subscriptions: (() => void)[] = [];
+  const loops: RetryLoop[] = [];
+  const subscriptions: (() => void)[] = [];
   // The first pull, and the first after trouble, doesn't wait for news: its reply shows that we are online.
   let mayWait = false;
 
@@ -46,10 +56,24 @@ export function createSync({ clock, network, monitor }: SyncServices, store: Sto
     return 'again';
   }
 
-  function onFailure(error: unknown): void {
+  function onSyncFailure(error: unknown): void {
     mayWait = false;
     if (isApiError(error, 'unreachable', 'unavailable')) status.setState({ connection: 'offline' });
-    else if (!isApiError(error, 'sign-in-expired', 'family-access-lost')) monitor.report('sync', error);
+    if (!isEverydayFailure(error)) monitor.report('sync', error);
+  }
+
+  function onPhotoFailure(error: unknown): void {
+    if (!isEverydayFailure(error)) monitor.report('photos', error);
+  }
+
+  function run({ step, wakesOn }: SyncTask, onFailure: (error: unknown) => void): void {
+    const loop = startRetryLoop(step, onFailure);
+    loops.push(loop);
+    subscriptions.push(
+      store.subscribe((change) => {
+        if (wakesOn(change)) loop.wake();
+      }),
+    );
   }
 
   function syncNow(): void {
@@ -66,18 +90,22 @@ export function createSync({ clock, network, monitor }: SyncServices, store: Sto
     status,
     syncNow,
     start() {
-      const pushing = startRetryLoop(push, onFailure);
-      loops = [pushing, startRetryLoop(pull, onFailure)];
-      subscriptions = [
-        network.onChange(syncNow),
-        store.subscribe(({ source }) => {
-          if (source === 'local') pushing.wake();
-        }),
-      ];
+      if (loops.length > 0) return;
+
+      run({ step: push, wakesOn: fillsOutbox }, onSyncFailure);
+      run({ step: pull, wakesOn: () => false }, onSyncFailure);
+      for (const task of photoTasks) run(task, onPhotoFailure);
+      subscriptions.push(network.onChange(syncNow));
     },
     async stop() {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      await Promise.all(loops.map((loop) => loop.stop()));
+      for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
+      await Promise.all(loops.splice(0).map((loop) => loop.stop()));
+      mayWait = false;
     },
   };
+}
+
+/** A save does, and so does starting over, which resets the cursor. */
+function fillsOutbox({ source, documents, settingKeys }: Change): boolean {
+  return source === 'local' && (documents.length > 0 || settingKeys.includes(CURSOR.key));
 }
