@@ -14,7 +14,7 @@ const NAME_SUFFIX = /^(?:[JS]r|I{2,3}|Ph\.?D|MD|Inc|Ltd|LLC|et al|eds?)\.?$/i;
 
 /** Removes the two guards that stop a spreadsheet from computing a cell: `'=1+1` and `="0140328726"`. */
 export function unguardCell(cell: string): string {
-  return cleanText(cell.trim().replace(/^'(?=[-=+@－＝＋＠])|^="([^"]*)"$/, '$1'));
+  return cleanText(cell.trim().replace(/^'(?='*[-=+@－＝＋＠])|^="([^"]*)"$/, '$1'));
 }
 
 export function tidyCell(cell: string): string {

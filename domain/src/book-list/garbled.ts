@@ -4,17 +4,16 @@ const SYMBOL = '[¤¥¦¨ª¬¯±³¶¸¹¼¾÷†‡ˆ‰˜ƒ]';
 const SIGNS = [
   // Characters that stand for a byte that could not be read.
   /[\uFFFD\u0080-\u009F]/,
-  // UTF-8 taken for Western European: "BrontÃ«", "Donâ€™t".
-  /[ÂÃ][¡-¿‰–œŸ]|[a-z][ÃÄÅ]|â€|ï»¿/,
-  // Chinese, Japanese or Cyrillic taken for Western European: "Ð¡Íõ×Ó".
-  /[¡-ÿ]{4}/,
-  new RegExp(`${SYMBOL}[¡-ÿ]|[¡-ÿ‚]${SYMBOL}`),
-  // Another Latin character set taken for Western European: "Stanis³aw", "RenŽ".
-  new RegExp(`[A-Za-z](?:${SYMBOL}|[Ž‚])[a-z]|[a-z][ŽŸ]`),
   // A spreadsheet writes a question mark for each character that its format cannot hold.
   /(?:^| )\?\?/,
-  // A formula that failed.
-  /^#(?:NAME\?|REF!|VALUE!|N\/A)$/,
+  // UTF-8 taken for Western European: "Ã©tÃ©", "Donâ€™t".
+  /[ÂÃ][¡-¿‰–œŸ]|â€|ï»¿/,
+  // Chinese, Japanese or Cyrillic taken for Western European: "Ð¡Íõ×Ó", "‚®‚è", "Êîò".
+  /[¡-ÿ‚ƒ]{4}|^[À-ÿ]{3}$/,
+  new RegExp(`${SYMBOL}[¡-ÿ]|[¡-ÿ]${SYMBOL}`),
+  // Another Latin character set taken for Western European: "Stanis³aw", "LŽon", "DonÕt", "Bront‘".
+  new RegExp(`[A-Za-z](?:${SYMBOL}|[ŠŽŒŸ‚])[a-z]`),
+  /[a-z][À-ÖØ-ÞŠŽŸ]|^[^‚]*[a-z]‘(?: |$)/,
 ];
 
 export function isGarbled(text: string): boolean {

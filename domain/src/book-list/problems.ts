@@ -9,9 +9,11 @@ const MOST_NAMED_COLUMNS = 12;
 const PICK_A_LIST =
   'Pick a CSV file: a saved spreadsheet, or an export from Goodreads, StoryGraph, LibraryThing or Libby.';
 const SPLIT_IT = 'Split it into smaller files and import them one by one.';
-export const SAVE_AS_UTF_8 = 'Save the list as “CSV UTF-8” and import it again.';
+const SAVE_AS_UTF_8 = 'Save the list as “CSV UTF-8” and import it again.';
 
 export const TOO_MANY_ROWS = `A book list can have up to ${plural(MOST_ROWS, 'row')}. ${SPLIT_IT}`;
+export const GARBLED_FILE = `The letters in this file come out garbled. ${SAVE_AS_UTF_8}`;
+export const GARBLED_ROW = `Its letters are garbled. ${SAVE_AS_UTF_8}`;
 export const EMPTY_FILE = `This file is empty. ${PICK_A_LIST}`;
 
 /** Files that get picked by mistake, known by how they start. */
@@ -41,7 +43,7 @@ export function otherFileProblem(text: string): string | undefined {
 
 export function noTitleProblem(headings: readonly string[]): string {
   const names = headings.map(tidyCell).filter(Boolean);
-  if (names.some(isGarbled)) return `The letters in this file come out garbled. ${SAVE_AS_UTF_8}`;
+  if (names.some(isGarbled)) return GARBLED_FILE;
 
   const named = names.slice(0, MOST_NAMED_COLUMNS).map((name) => `“${shorten(name, 30)}”`);
   if (names.length > named.length) named.push(`${names.length - named.length} more`);

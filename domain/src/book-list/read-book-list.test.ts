@@ -57,6 +57,7 @@ describe('rows', () => {
 
   test.each([
     [',Ada Field', 'It has no title.'],
+    ['#NAME?,Ada Field', 'It has no title.'],
     ['ZOG,tom  reed', 'It is the same book as row 2.'],
     ['Title,Author', 'It repeats the column names.'],
     ['Total,', 'It is not a book.'],
@@ -66,12 +67,21 @@ describe('rows', () => {
     expect(read('Title,Author', 'Zog,Tom Reed', '', row).skipped).toMatchObject([{ row: 4, reason }]);
   });
 
-  test.each(['BrontÃ«', 'Donâ€™t', 'Bront\uFFFD', 'Ð¡Íõ×Ó', 'Êîëîáîê', 'Stanis³aw', 'LŽon', '???', '#NAME?'])(
-    'with garbled text such as %s are skipped',
-    (title) => {
-      expect(read('Title', 'Zog', title).skipped).toEqual([{ row: 3, reason: expect.stringContaining('CSV UTF-8') }]);
-    },
-  );
+  test.each([
+    'BrontÃ«',
+    'Donâ€™t',
+    'Bront\uFFFD',
+    'Ð¡Íõ×Ó',
+    'Êîëîáîê',
+    'Stanis³aw',
+    'LŽon',
+    'DonÕt',
+    'Bront‘',
+    '‚®‚è',
+    '???',
+  ])('with garbled text such as %s are skipped', (title) => {
+    expect(read('Title', 'Zog', title).skipped).toEqual([{ row: 3, reason: expect.stringContaining('CSV UTF-8') }]);
+  });
 
   test.each(['¿Él?', '«Ça»', 'IRMÃ E MÃE', 'Žofka', 'Hääyö', 'Größe', '小王子', 'What?? No!', '13½'])(
     'with %s are not garbled',
@@ -101,6 +111,7 @@ describe('the problem is named', () => {
   test.each([
     ['no title column', 'Name;Author;Pages\nZog;Tom Reed;32', 'no title column, only “Name”, “Author” and “Pages”'],
     ['a header in another character set', Buffer.from('cae9c3fb2cd7f7d5df', 'hex'), 'CSV UTF-8'],
+    ['titles in another character set', Buffer.from('Title\nNi\x96o\nL\x8Eon', 'latin1'), 'CSV UTF-8'],
     ['only a header', 'Title,Author\n', 'no books'],
     ['no usable row', 'Title,Author\n,Tom Reed', 'Row 2: It has no title.'],
     ['nothing in it', '\n\n', 'empty'],

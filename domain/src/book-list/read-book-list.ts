@@ -5,7 +5,16 @@ import { LIMITS } from '../limits.ts';
 import { indexBooks } from '../same-book.ts';
 import { isOwnExport } from './columns.ts';
 import { findHeader, type Header } from './header.ts';
-import { EMPTY_FILE, MOST_ROWS, noTitleProblem, otherFileProblem, sizeProblem, TOO_MANY_ROWS } from './problems.ts';
+import {
+  EMPTY_FILE,
+  GARBLED_FILE,
+  GARBLED_ROW,
+  MOST_ROWS,
+  noTitleProblem,
+  otherFileProblem,
+  sizeProblem,
+  TOO_MANY_ROWS,
+} from './problems.ts';
 import { readRow, type RowBook } from './read-row.ts';
 import { parseRows, type Row } from './rows.ts';
 
@@ -35,6 +44,7 @@ export function readBookList(bytes: Uint8Array): BookList | { problem: string } 
   if (rows.length > MOST_ROWS) return { problem: TOO_MANY_ROWS };
 
   const list = collectBooks(header, rows);
+  if (isMisreadThroughout(list, text, bytes)) return { problem: GARBLED_FILE };
   return list.books.length > 0 ? list : { problem: noBooksProblem(list.skipped) };
 }
 
@@ -86,6 +96,12 @@ function fillGaps(book: RowBook, repeat: RowBook): void {
   book.totalPages ??= repeat.totalPages;
   book.status ??= repeat.status;
   book.tags = union(book.tags, repeat.tags).slice(0, LIMITS.tagsPerBook);
+}
+
+/** In a Unicode file a garbled row is one bad row. In any other, it shows that no accent can be trusted. */
+function isMisreadThroughout({ skipped }: BookList, text: string, bytes: Uint8Array): boolean {
+  const isUnicode = text.length < bytes.byteLength || !/[\u0080-\uFFFF]/.test(text);
+  return !isUnicode && skipped.some(({ reason }) => reason === GARBLED_ROW);
 }
 
 function noBooksProblem([first]: readonly RowReport[]): string {

@@ -70,6 +70,10 @@ test('an apostrophe that starts a title stays', () => {
   expect(read('Title', "'Twas the Night").books[0].title).toBe("'Twas the Night");
 });
 
+test('only one apostrophe is taken for a guard against formulas', () => {
+  expect(read('Title', "''=' Means Equal").books[0].title).toBe("'=' Means Equal");
+});
+
 test('a title of 200 characters is kept whole', () => {
   expect(read('Title', '🦉'.repeat(200))).toMatchObject({ books: [{ title: '🦉'.repeat(200) }], changed: [] });
 });

@@ -15,8 +15,8 @@ import {
 } from './cells.ts';
 import type { Columns } from './columns.ts';
 import { isGarbled } from './garbled.ts';
-import { SAVE_AS_UTF_8 } from './problems.ts';
-import { BLANK_CELL, NOT_A_TITLE, type ColumnKind } from './tables.ts';
+import { GARBLED_ROW } from './problems.ts';
+import { BLANK_CELL, FORMULA_ERROR, NOT_A_TITLE, type ColumnKind } from './tables.ts';
 
 /** A book as one row gives it. */
 export type RowBook = {
@@ -43,7 +43,7 @@ export function readRow(
   const author = authorOf(row);
 
   if (!title) return { reason: 'It has no title.' };
-  if (isGarbled(title) || isGarbled(author ?? '')) return { reason: `Its letters are garbled. ${SAVE_AS_UTF_8}` };
+  if (isGarbled(title) || isGarbled(author ?? '')) return { reason: GARBLED_ROW };
   if (!author && !row.isOwnExport && NOT_A_TITLE.test(title))
     return { title: shorten(title, 30), reason: 'It is not a book.' };
 
@@ -63,7 +63,10 @@ export function readRow(
 /** What the row has in its columns of one kind. */
 function textsOf({ cells, columns, isOwnExport }: RowInHand, kind: ColumnKind): string[] {
   const texts = compact(columns[kind].map((position) => (isOwnExport ? unguardCell : tidyCell)(cells[position] ?? '')));
-  return isOwnExport || kind === 'title' ? texts : texts.filter((text) => !BLANK_CELL.test(text));
+  if (isOwnExport) return texts;
+
+  // "Unknown" is no author, but it may be a title.
+  return texts.filter((text) => !FORMULA_ERROR.test(text) && (kind === 'title' || !BLANK_CELL.test(text)));
 }
 
 function withinLimit(row: RowInHand, field: 'title' | 'author' | 'publisher' | 'tag', text: string): string {

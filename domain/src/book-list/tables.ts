@@ -47,7 +47,9 @@ export const STATUS_WORDS: Record<ShelfStatus, string> = {
 export const CATCH_ALL_SHELVES = 'your library, all';
 
 /** What people type in a cell that they have nothing for. */
-export const BLANK_CELL = /^(?:[-–—?]+|#?n\/a|null|none|unknown|nan)$/i;
+export const BLANK_CELL = /^(?:[-–—?]+|n\/a|null|none|unknown|nan)$/i;
+
+export const FORMULA_ERROR = /^#(?:NAME\?|REF!|VALUE!|ERROR!|N\/A)$/;
 
 /** In a row with no author, these are the sum or the rule under a list. */
 export const NOT_A_TITLE = /^(?:(?:grand )?totals?:?|[-=_*`]+)$/i;

@@ -69,8 +69,9 @@ function labelledCredits(text: string): CreditLine {
     return names.length > 0 || label === text ? { isAuthor, names } : [];
   });
 
-  const isIllustratorFirst = credits[0]?.isAuthor === false && namesIn(lead).length > 0;
-  return isIllustratorFirst
+  // "Ada Field, illustrated by Tom Reed".
+  const leadIsAuthor = credits[0]?.isAuthor === false && namesIn(lead).length > 0;
+  return leadIsAuthor
     ? { lead: '', credits: [{ isAuthor: true, names: namesIn(lead) }, ...credits] }
     : { lead, credits };
 }
