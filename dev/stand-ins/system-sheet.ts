@@ -11,8 +11,8 @@ type Sheet<Value> = {
 };
 
 const STYLES = {
-  dialog: `width: 280px; padding: 20px; border: 0; border-radius: 24px; color-scheme: light dark; text-align: center;
-    font: 15px system-ui, sans-serif; box-shadow: 0 0 0 100vmax #0006`,
+  dialog: `box-sizing: border-box; width: 320px; padding: 20px; border: 0; border-radius: 24px; text-align: center;
+    color-scheme: light dark; font: 15px system-ui, sans-serif; box-shadow: 0 0 0 100vmax #0006`,
   title: 'margin: 0 0 8px; font-size: 17px',
   message: 'margin: 0 0 8px; white-space: pre-line',
   button: `display: block; width: 100%; min-height: 44px; margin-top: 8px; border: 0; border-radius: 22px;

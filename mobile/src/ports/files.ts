@@ -16,6 +16,11 @@ export const NO_ANSWER: FailedTransfer = { ok: false, status: 0, body: '' };
 export type UploadResult = { ok: true } | FailedTransfer;
 export type DownloadResult = { ok: true; uri: string } | FailedTransfer;
 
+/** Our server answers 204. A 200 is a Wi-Fi portal's page, and the photo has not arrived. */
+export function uploadResultOf(status: number, body: string): UploadResult {
+  return status === 204 ? { ok: true } : { ok: false, status, body };
+}
+
 /** It decides how far a photo is scaled down. */
 export type PhotoKind = 'cover' | 'page' | 'background';
 

@@ -1,6 +1,7 @@
 // Transfers by way of fetch and memory, for the tests and the browser preview. A phone streams from and to its disk.
 import {
   NO_ANSWER,
+  uploadResultOf,
   type DownloadOptions,
   type FailedTransfer,
   type TransferOptions,
@@ -25,7 +26,7 @@ export async function uploadJpeg(
       body: jpeg,
       signal: options.signal,
     });
-    return response.ok ? { ok: true } : await refusalOf(response);
+    return uploadResultOf(response.status, await response.text());
   } catch {
     return NO_ANSWER;
   }
@@ -38,7 +39,7 @@ export async function downloadBytes(
 ): Promise<{ ok: true; bytes: Bytes } | FailedTransfer> {
   try {
     const response = await server.network.fetch(server.serverUrl + path, { headers, signal });
-    if (!response.ok) return await refusalOf(response);
+    if (!response.ok) return { ok: false, status: response.status, body: await response.text() };
 
     const totalBytes = Number(response.headers.get('content-length')) || undefined;
     onProgress?.({ receivedBytes: 0, totalBytes });
@@ -48,8 +49,4 @@ export async function downloadBytes(
   } catch {
     return NO_ANSWER;
   }
-}
-
-async function refusalOf(response: Response): Promise<FailedTransfer> {
-  return { ok: false, status: response.status, body: await response.text() };
 }

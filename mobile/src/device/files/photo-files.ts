@@ -1,6 +1,6 @@
 import { photoKeyFor, photoKeySchema } from '@journal/domain/photo-key';
 import { File, Paths, type Directory } from 'expo-file-system';
-import { NO_ANSWER, type Files, type PhotoFiles } from '../../ports/files.ts';
+import { NO_ANSWER, uploadResultOf, type Files, type PhotoFiles } from '../../ports/files.ts';
 import { removeIfPresent } from './temporary-files.ts';
 import { makeUprightJpeg } from './upright-jpeg.ts';
 
@@ -33,7 +33,7 @@ export function devicePhotoFiles(serverUrl: string, files: Files): PhotoFiles {
 
       try {
         const { status, body } = await task.uploadAsync();
-        return status >= 200 && status < 300 ? { ok: true } : { ok: false, status, body };
+        return uploadResultOf(status, body);
       } catch {
         return NO_ANSWER;
       } finally {
