@@ -1,40 +1,50 @@
-import { levelAt, progressToNextLevel } from '@journal/domain/levels';
+import type { Member } from '@journal/domain/documents';
 import type { ReactNode } from 'react';
-import { useActiveMember } from '../../journal/members.ts';
+import { useActiveMember, useMembers } from '../../journal/members.ts';
 import { useJournalQuery } from '../../journal/queries.ts';
-import { totalMinOf } from '../../store/minutes.ts';
-import { listReadings } from '../../store/readings.ts';
-import { LevelArt } from '../../ui/art/level-art.tsx';
-import { Card } from '../../ui/card.tsx';
+import { useToday } from '../../journal/today.ts';
 import { FirstSyncProgress } from '../../ui/first-sync-progress.tsx';
 import { Column } from '../../ui/layout.tsx';
-import { ProgressBar } from '../../ui/progress-bar.tsx';
-import { ReadingRow } from '../../ui/reading-row.tsx';
+import { Section } from '../../ui/section.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
-import { Text } from '../../ui/text.tsx';
+import { ChildCard } from './child-card.tsx';
+import { HomeActions } from './home-actions.tsx';
+import { MemberOverview } from './member-overview.tsx';
+import { readHome } from './standing.ts';
 
 export function HomeScreen(): ReactNode {
   const member = useActiveMember();
-  const totalMin = useJournalQuery(['total-minutes', member.id], (db) => totalMinOf(db, member.id));
-  const readings = useJournalQuery(['recent-readings', member.id], (db) => listReadings(db, member.id, { limit: 3 }));
+
+  // The key starts each member's Home at the top, and keeps one member's figures from showing under another's name.
+  return (
+    <TabScreen key={member.id} title={member.name} footer={<HomeActions />}>
+      <FirstSyncProgress />
+      <HomeCards member={member} />
+    </TabScreen>
+  );
+}
+
+/** A parent's Home leads with the children. */
+function HomeCards({ member }: { member: Member }): ReactNode {
+  const today = useToday();
+  const members = useMembers();
+  const children = member.role === 'parent' ? members.filter(({ role }) => role === 'child') : [];
+  const childIds = children.map(({ id }) => id);
+  const home = useJournalQuery(['home', member.id, childIds, today], (db) => readHome(db, member.id, childIds, today));
+  if (!home) return null;
+
+  const ownReading = <MemberOverview memberId={member.id} overview={home.overview} />;
+  if (children.length === 0) return ownReading;
 
   return (
-    <TabScreen title={member.name}>
-      <FirstSyncProgress />
-      {totalMin !== undefined && (
-        <Card>
-          <Column centered gap="sm">
-            <LevelArt level={levelAt(totalMin).name} size={160} />
-            <Text variant="heading">{levelAt(totalMin).name}</Text>
-            <ProgressBar label="Progress to the next level" progress={progressToNextLevel(totalMin)} />
-          </Column>
-        </Card>
-      )}
-      <Column>
-        {readings?.map((reading) => (
-          <ReadingRow key={reading.checkIn.id} reading={reading} memberId={member.id} />
-        ))}
+    <>
+      <Column gap="md">
+        {children.map((child) => {
+          const standing = home.standingsByChild[child.id];
+          return standing && <ChildCard key={child.id} child={child} standing={standing} />;
+        })}
       </Column>
-    </TabScreen>
+      <Section title="Your own reading">{ownReading}</Section>
+    </>
   );
 }

@@ -1,38 +1,45 @@
-import { useEffect, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
-import { Button } from '../button.tsx';
-import { Column, Row } from '../layout.tsx';
-import { Text } from '../text.tsx';
-import { RADIUS, SPACE, TOUCH, useColors } from '../theme.ts';
+import { SPACE } from '../theme.ts';
 import { useAnnouncement } from '../use-announcement.ts';
+import { ToastCard, type ToastMessage } from './toast-card.tsx';
 
-export type ToastMessage = {
-  title: string;
-  message?: string;
-  art?: ReactNode;
-  tone?: 'danger';
-  action?: { label: string; onPress: () => void };
-  /** It waits its turn and is never dropped. Any other toast shows at once, in place of the last. */
-  mustBeSeen?: boolean;
-};
+const SHOWN_MS = { toReadAndAct: 8_000, toGlance: 3_500, inTurn: 2_500, toMakeWay: 1_000 };
+const LEAVING_MS = 160;
 
-const GLANCE_MS = 3_500;
-const READ_AND_ACT_MS = 8_000;
+const SLIDING = { enter: { type: 'spring', friction: 8 }, exit: { type: 'timing', duration: LEAVING_MS } } as const;
+const STILL = { type: 'timing', duration: 0 } as const;
 
-export function ShownToast({ toast, onGone }: { toast: ToastMessage; onGone: () => void }): ReactNode {
+type Props = { toast: ToastMessage; isNextWaiting: boolean; onGone: () => void };
+
+export function ShownToast({ toast, isNextWaiting, onGone }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [isLeaving, setIsLeaving] = useState(false);
+
   useAnnouncement([toast.title, toast.message].filter(Boolean).join('. '));
-  useEffect(() => Toast.show({ type: 'card' }), []);
+  useEffect(() => Toast.show({}), []);
+
+  // The library's own timer gives up for good if a finger is on the toast when it runs out.
+  const waitMs = isLeaving ? LEAVING_MS : shownMsOf(toast, isNextWaiting);
+  const moveOn = useEffectEvent(() => (isLeaving ? onGone() : Toast.hide()));
+  useEffect(() => {
+    const timer = setTimeout(() => moveOn(), waitMs);
+    return () => clearTimeout(timer);
+  }, [waitMs]);
 
   const host = (
     <Toast
-      config={{ card: () => <ToastCard toast={toast} /> }}
+      type="card"
+      config={{ card: () => <ToastCard toast={toast} isLeaving={isLeaving} onDismiss={() => Toast.hide()} /> }}
       topOffset={insets.top + SPACE.sm}
-      visibilityTime={toast.action || toast.tone ? READ_AND_ACT_MS : GLANCE_MS}
-      onHide={onGone}
+      animationConfig={isMotionReduced ? STILL : SLIDING}
+      autoHide={false}
+      onHide={() => setIsLeaving(true)}
     />
   );
 
@@ -41,42 +48,8 @@ export function ShownToast({ toast, onGone }: { toast: ToastMessage; onGone: () 
   return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{host}</FullWindowOverlay>;
 }
 
-function ToastCard({ toast }: { toast: ToastMessage }): ReactNode {
-  const { title, message, art, tone, action } = toast;
-  const colors = useColors();
-  const look = {
-    backgroundColor: colors.surface,
-    borderColor: tone ? colors.danger : colors.outline,
-    boxShadow: `0 6px 20px ${colors.shadow}`,
-  };
-
-  function act(): void {
-    Toast.hide();
-    action?.onPress();
-  }
-
-  return (
-    <Row gap="md" style={[styles.card, look]}>
-      {art}
-      <Column grow accessible role="alert">
-        <Text variant="strong" tone={tone}>
-          {title}
-        </Text>
-        {message !== undefined && <Text variant="caption">{message}</Text>}
-      </Column>
-      {action && <Button kind="quiet" label={action.label} onPress={act} />}
-    </Row>
-  );
+function shownMsOf(toast: ToastMessage, isNextWaiting: boolean): number {
+  if (toast.action || toast.tone) return SHOWN_MS.toReadAndAct;
+  if (!isNextWaiting) return SHOWN_MS.toGlance;
+  return toast.mustBeSeen ? SHOWN_MS.inTurn : SHOWN_MS.toMakeWay;
 }
-
-const styles = StyleSheet.create({
-  card: {
-    alignSelf: 'stretch',
-    minHeight: TOUCH.child,
-    marginHorizontal: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
-  },
-});

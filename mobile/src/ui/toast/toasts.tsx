@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
-import { ShownToast, type ToastMessage } from './shown-toast.tsx';
+import { ShownToast } from './shown-toast.tsx';
+import type { ToastMessage } from './toast-card.tsx';
 
 type QueuedToast = ToastMessage & { key: number };
 
@@ -32,6 +33,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         <ShownToast
           key={current.key}
           toast={current}
+          isNextWaiting={queue.length > 1}
           onGone={() => setQueue((waiting) => waiting.filter((toast) => toast !== current))}
         />
       )}
