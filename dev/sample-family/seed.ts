@@ -5,6 +5,7 @@ import { LIMITS } from '@journal/domain/limits';
 import { chunk } from 'es-toolkit';
 import { findOrCreateAccount } from '../../server/src/accounts/accounts.ts';
 import { signAccessToken } from '../../server/src/auth/access-tokens.ts';
+import { backUpIfChanged } from '../../server/src/backups/back-up.ts';
 import { findFamilyOf } from '../../server/src/families/family.ts';
 import { startFamily } from '../../server/src/families/start-family.ts';
 import type { App } from '../../server/src/http/app.ts';
@@ -29,6 +30,9 @@ export async function seedSampleFamily(app: App): Promise<void> {
     const reply = await app.inject({ method: 'POST', url: `/families/${family.id}${path}`, headers, body });
     if (reply.statusCode >= 400) throw new Error(`The server refused the sample family at ${path}: ${reply.body}`);
   });
+
+  // So that there is a backup to restore on the first day.
+  await backUpIfChanged(app.context, family.id);
 }
 
 /** Does what a phone would: it pushes the journal, and buys a year of Premium from the fake store. */
