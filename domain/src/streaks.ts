@@ -1,4 +1,4 @@
-import { addDays, daysBetween, type Day } from './days.ts';
+import { addDays, DAY_MS, type Day } from './days.ts';
 
 /** Days in a row with a check-in, both ends included. */
 export type Streak = { from: Day; to: Day; dayCount: number };
@@ -6,14 +6,18 @@ export type Streak = { from: Day; to: Day; dayCount: number };
 /** `readingDays` holds each day once, earliest first, here and below. */
 export function streaksOf(readingDays: readonly Day[]): Streak[] {
   const streaks: Streak[] = [];
+  let previousMs = -Infinity;
+
   for (const day of readingDays) {
+    const dayMs = Date.parse(day);
     const latest = streaks.at(-1);
-    if (latest && daysBetween(latest.to, day) === 1) {
+    if (latest && dayMs - previousMs === DAY_MS) {
       latest.to = day;
       latest.dayCount += 1;
     } else {
       streaks.push({ from: day, to: day, dayCount: 1 });
     }
+    previousMs = dayMs;
   }
   return streaks;
 }

@@ -21,7 +21,7 @@ export function announcementsOf(news: readonly GrowthNews[]): Announcement[] {
 
   return [
     ...levels.map((level) => ({
-      title: `${namesOf((each) => each.level === level)} grew into a ${level.name}!`,
+      title: `${namesOf((each) => each.level === level)} reached ${level.name}!`,
       message: `That’s ${plural(level.fromMin / 60, 'hour')} of reading.`,
       level: level.name,
     })),
