@@ -62,6 +62,15 @@ describe('when its database connections are cut', () => {
     await expect.poll(() => healthOf(server), EVENTUALLY).toBe(200);
   });
 
+  test('a phone is told to try again, and not that it has lost its family', async () => {
+    const parent = await newOwner(server);
+
+    await server.database.allowConnections(false);
+    await server.database.cutConnections();
+
+    expect((await parent.sendToFamily('GET', '/adults')).error?.code).toBe('unavailable');
+  });
+
   test('the health check fails for as long as the database is away', async () => {
     await server.database.allowConnections(false);
     await server.database.cutConnections();

@@ -36,11 +36,11 @@ export function createDb(pool: pg.Pool): Db {
   });
 }
 
-/** Whether PostgreSQL is down, full or out of reach. node-postgres gives some of these no code, only a message. */
+/** Whether PostgreSQL is down, full, closed or out of reach. node-postgres gives some of these only a message. */
 export function isConnectionError(error: Error): boolean {
   const code = 'code' in error ? String(error.code) : '';
   return (
-    /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE)$/.test(code) ||
+    /^(08...|57P0.|53300|55000|ECONNREFUSED|ECONNRESET|ETIMEDOUT|EPIPE)$/.test(code) ||
     /^(Connection terminated|Client has encountered a connection error|timeout exceeded|Query read timeout)/.test(
       error.message,
     )

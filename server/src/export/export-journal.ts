@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit';
 import type { DriveFile } from 'flydrive';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
+import { assertInFamily, type Caller } from '../families/access.ts';
 import { listFamilyFiles } from '../files/read-files.ts';
 import { journalJson } from '../journal/journal-json.ts';
 import { photoKeysInJournal, selectJournal, typeInBatches } from '../journal/read-journal.ts';
@@ -20,20 +21,32 @@ export interface JournalExport {
   estimatedBytes: number;
 }
 
-export async function exportJournal(context: Context, familyId: string): Promise<JournalExport> {
+export async function exportJournal(context: Context, caller: Caller): Promise<JournalExport> {
   const { clock, db } = context;
+  const { familyId } = caller;
   const names = await loadNames(db, familyId);
   const photos = await uploadedPhotos(context, familyId);
   const estimatedBytes = await estimateBytes(db, familyId, photos);
 
-  const zip = zipStream([
+  const entries = [
     textEntry('journal.json', () => journalJson(db, familyId, clock.nowMs())),
     textEntry('books.csv', () => csv(bookColumns(names), typeInBatches(db, familyId, 'shelfEntry'))),
     textEntry('check-ins.csv', () => csv(checkInColumns(names), typeInBatches(db, familyId, 'checkin'))),
     textEntry('excerpts.csv', () => csv(excerptColumns(names), typeInBatches(db, familyId, 'excerpt'))),
     ...photos.map(photoEntry),
-  ]);
-  return { zip, estimatedBytes };
+  ];
+  return { zip: zipStream(entries.map((entry) => whileInFamily(db, caller, entry))), estimatedBytes };
+}
+
+/** A download can outlast its caller's place in the family, so access is checked again for each file. */
+function whileInFamily(db: Db, caller: Caller, entry: ZipEntry): ZipEntry {
+  return {
+    ...entry,
+    async *open(): AsyncGenerator<string | Uint8Array> {
+      await assertInFamily(db, caller);
+      yield* entry.open();
+    },
+  };
 }
 
 /** A photo that another phone has yet to upload is left out. */

@@ -1,4 +1,5 @@
 import { basename } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { readBookList } from '@journal/domain/book-list/read-book-list';
 import { SHELF_STATUSES } from '@journal/domain/documents';
 import type { SyncedDocument } from '@journal/domain/sync/envelope';
@@ -10,7 +11,8 @@ import { aBook, aCheckIn, aMember, anExcerpt, aShelfEntry, deleted } from '../..
 import { backUp, contentsOfBackup } from '../../test/nights.ts';
 import { newPhotoKey, uploadPhoto } from '../../test/photos.ts';
 import { serverForThisFile } from '../../test/server-fixtures.ts';
-import { newOwner, type Parent } from '../../test/sign-in.ts';
+import { newOwner, newPartner, type Parent } from '../../test/sign-in.ts';
+import { exportJournal } from './export-journal.ts';
 
 const TEXT_FILES = ['journal.json', 'books.csv', 'check-ins.csv', 'excerpts.csv'];
 
@@ -60,6 +62,15 @@ test('a photo that has not arrived, or that nothing names, is left out', async (
   await shelve({ coverImageKey: newPhotoKey(parent) });
 
   expect(Object.keys(await exportedFiles())).toEqual(TEXT_FILES);
+});
+
+test('a download fails if its adult was removed after asking for it', async () => {
+  const { account, family } = await newPartner(server, parent);
+  await parent.sendToFamily('DELETE', `/adults/${account.id}`);
+
+  const { zip } = await exportJournal(server.context, { accountId: account.id, familyId: family.id });
+
+  await expect(buffer(zip)).rejects.toThrow('Access to family lost');
 });
 
 test('a shared check-in is one row, on the clock of the phone that logged it', async () => {
@@ -130,6 +141,7 @@ describe('the books CSV imports again unchanged', () => {
     { title: '=1+1', author: '@home', publisher: '-', tags: ['+5', 'to-read'] },
     { title: '"Slowly, Slowly,"  said the Sloth', author: 'Carle, Eric' },
     { title: "'Twas the Night" },
+    { title: "'=1+1", author: "''@home" },
     { title: '="1984"' },
     { title: 'Total' },
   ])('with the book $title', async (fields) => {

@@ -9,7 +9,7 @@ export function exportRoutes(family: App, context: Context): void {
   // Fastify would answer a HEAD by making the whole zip and throwing it away.
   family.get('/export', { exposeHeadRoute: false }, async ({ caller }, reply) => {
     await context.rateLimits.spend(EXPORTS_PER_ACCOUNT, caller.accountId);
-    const { zip, estimatedBytes } = await exportJournal(context, caller.familyId);
+    const { zip, estimatedBytes } = await exportJournal(context, caller);
 
     return reply
       .type('application/zip')

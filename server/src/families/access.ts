@@ -15,10 +15,6 @@ export interface Caller {
 
 const paramsSchema = z.object({ familyId: z.uuid().toLowerCase() });
 
-export function familyAccessLost(): ApiError {
-  return new ApiError('family-access-lost', 'Access to family lost');
-}
-
 /**
  * The refusal for an account that is not in the family. On `family-access-lost` a phone erases its copy, which may be
  * the only one if the database was restored from before the account existed. So that phone just signs in again.
@@ -27,7 +23,7 @@ export async function refusalOfOutsider(db: Db, accountId: string): Promise<ApiE
   const known =
     (await findAccount(db, accountId)) ??
     (await db.selectFrom('deletedAccounts').select('id').where('id', '=', accountId).executeTakeFirst());
-  return known ? familyAccessLost() : signInExpired();
+  return known ? new ApiError('family-access-lost', 'Access to family lost') : signInExpired();
 }
 
 /** Every route of `scope` then needs its account to be in the family that the path names. */
@@ -64,7 +60,7 @@ export function assertOwner(family: { ownerUserId: string }, caller: Caller, act
   }
 }
 
-async function assertInFamily(db: Db, { accountId, familyId }: Caller): Promise<void> {
+export async function assertInFamily(db: Db, { accountId, familyId }: Caller): Promise<void> {
   const adult = await db
     .selectFrom('adults')
     .select('accountId')

@@ -4,10 +4,11 @@ import { LIMITS } from '@journal/domain/limits';
 import { photoKeysOf } from '@journal/domain/photo-key';
 import type { SyncedDocument } from '@journal/domain/sync/envelope';
 import { chunk, sumBy } from 'es-toolkit';
-import { sql, type Insertable } from 'kysely';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { DbTransaction } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
 import type { FamilyRow } from '../families/family.ts';
+import { documentsWithIds } from './find-documents.ts';
 import { announce } from './news.ts';
 
 type DocumentRow = Insertable<Tables['documents']>;
@@ -21,14 +22,10 @@ export async function commit(trx: DbTransaction, family: FamilyRow, documents: S
   const rows = documents.map((document, index) => toRow(document, family.headSeq + index + 1));
   const headSeq = family.headSeq + Math.max(1, rows.length);
 
-  const journalBytes = sql<number>`${family.journalBytes + sumBy(rows, (row) => row.sizeBytes)} - (
-    select coalesce(sum(size_bytes), 0) from documents
-    where family_id = ${family.id} and id = any(${rows.map((row) => row.id)})
-  )`;
   await trx
     .with('newCommit', (db) => db.insertInto('commits').values({ familyId: family.id, token }))
     .updateTable('families')
-    .set({ headSeq, headCommit: token, journalBytes })
+    .set({ headSeq, headCommit: token, journalBytes: journalBytesAfter(family, rows) })
     .where('id', '=', family.id)
     .execute();
 
@@ -37,6 +34,13 @@ export async function commit(trx: DbTransaction, family: FamilyRow, documents: S
 
   await announce(trx, family.id, headSeq);
   return token;
+}
+
+/** Must run before the rows are stored, while those that they replace are still there. */
+function journalBytesAfter(family: FamilyRow, rows: DocumentRow[]): RawBuilder<number> {
+  const ids = rows.map((row) => row.id);
+  const replacedBytes = sql`select coalesce(sum(size_bytes), 0) from ${documentsWithIds(family.id, ids)}`;
+  return sql`${family.journalBytes + sumBy(rows, (row) => row.sizeBytes)} - (${replacedBytes})`;
 }
 
 function toRow(document: SyncedDocument, seq: number): DocumentRow {

@@ -1,13 +1,19 @@
 import type { SyncedDocument } from '@journal/domain/sync/envelope';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database.ts';
 
 /** By id, tombstones included. */
 export async function findDocuments(db: Db, familyId: string, ids: string[]): Promise<Map<string, SyncedDocument>> {
-  const rows = await db
-    .selectFrom('documents')
-    .select('body')
-    .where('familyId', '=', familyId)
-    .where((eb) => eb('id', '=', eb.fn.any(eb.val(ids))))
-    .execute();
+  const { rows } = await sql<{ body: SyncedDocument }>`select body from ${documentsWithIds(familyId, ids)}`.execute(db);
   return new Map(rows.map(({ body }) => [body.id, body]));
+}
+
+/**
+ * For a FROM clause. It makes PostgreSQL look each id up: given `id = any(…)`, it takes a large family for an average
+ * one and reads all of its rows for every batch.
+ */
+export function documentsWithIds(familyId: string, ids: string[]): RawBuilder<unknown> {
+  return sql`unnest(${ids}::text[]) as wanted_id cross join lateral (
+    select * from documents where id = wanted_id and family_id = ${familyId} limit 1
+  ) as documents`;
 }

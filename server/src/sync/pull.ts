@@ -23,18 +23,21 @@ interface PageRow extends FamilyRow {
   hasMore: boolean;
 }
 
-/** One statement, so that access, the head and the documents all come from one snapshot. */
+/**
+ * One statement, so that access, the head and the documents all come from one snapshot. A page is a range of numbers:
+ * given a LIMIT, PostgreSQL takes a large family for an average one and sorts all of its rows for every page.
+ */
 export async function readPage({ clock, db }: Context, caller: Caller, request: PullRequest): Promise<Page> {
   const { accountId, familyId } = caller;
   const { afterSeq, seenCommits } = request;
 
   const { rows } = await sql<PageRow>`
-    with candidates as (
+    with start as (
+      select min(seq) as first_seq from documents where family_id = ${familyId} and seq > ${afterSeq}
+    ), candidates as (
       select seq, body, sum(size_bytes) over (order by seq rows unbounded preceding) as bytes_so_far
       from documents
-      where family_id = ${familyId} and seq > ${afterSeq}
-      order by seq
-      limit ${PAGE_DOCUMENTS}
+      where family_id = ${familyId} and seq > ${afterSeq} and seq < (select first_seq from start) + ${PAGE_DOCUMENTS}
     ), page as (
       select
         coalesce(string_agg(body::text, ',' order by seq), '') as bodies,
