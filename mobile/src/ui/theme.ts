@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 import { DARK, LIGHT, type Palette } from './palette.ts';
 
@@ -28,8 +29,12 @@ export const TYPE = {
 /** Without a line height, which pushes an iOS text input's text off centre. */
 export const INPUT_TYPE = { fontFamily: TYPE.body.fontFamily, fontSize: TYPE.body.fontSize } as const;
 
+/** True under a screen that is dark by day too. */
+export const AlwaysDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  const isAlwaysDark = use(AlwaysDarkContext);
+  return useColorScheme() === 'dark' || isAlwaysDark;
 }
 
 export function useColors(): Palette {

@@ -10,6 +10,8 @@ export type FormOptions<Values, Parsed> = {
   schema: z.ZodType<Parsed>;
   /** Saves, and then leaves the screen. If it throws, the form stays as it was and says why. */
   onSubmit: (parsed: Parsed, openedWith: Values) => Promise<void>;
+  /** The user chose to throw the changes away. */
+  onDiscard?: () => void;
   /** For a form that opens valid. Otherwise a field's error waits until the user has left the field. */
   showsErrorsAtOnce?: boolean;
 };
@@ -18,7 +20,7 @@ export type Form<Values> = { formik: FormikContextType<Values>; failure: string 
 
 /** A form is saved once: after a success it stays submitting, so a double tap cannot save twice. */
 export function useForm<Values extends FormikValues, Parsed>(options: FormOptions<Values, Parsed>): Form<Values> {
-  const { initialValues, schema, onSubmit, showsErrorsAtOnce } = options;
+  const { initialValues, schema, onSubmit, onDiscard, showsErrorsAtOnce } = options;
   const explainFailure = useExplainFailure();
   const [failure, setFailure] = useState<string>();
   const hasStarted = useRef(false);
@@ -27,6 +29,7 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
     initialValues,
     initialTouched: showsErrorsAtOnce ? everyFieldOf(initialValues) : {},
     validateOnBlur: false,
+    onReset: onDiscard,
     validate: (values) => errorsByField(schema, values),
     onSubmit(values, { setSubmitting }) {
       if (hasStarted.current) return;
