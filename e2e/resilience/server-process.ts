@@ -2,8 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import project from '../../package.json' with { type: 'json' };
 
 const MAIN = join(import.meta.dirname, '../../server/src/main.ts');
+
+// The sizes that `npm start` gives. Its .env is left out, since that may name real services.
+const HEAP_FLAGS = project.scripts.start.split(' ').filter((word) => word.startsWith('--max-'));
 
 export interface ServerProcess {
   url: string;
@@ -15,7 +19,7 @@ export interface ServerProcess {
 
 /** Runs the production entry point, and resolves once it listens. */
 export async function startServerProcess(settings: NodeJS.ProcessEnv): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [MAIN], { env: settings, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(process.execPath, [...HEAP_FLAGS, MAIN], { env: settings, stdio: ['ignore', 'pipe', 'inherit'] });
   const ended = once(child, 'close');
   const logLines: string[] = [];
 
