@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useJournalQuery } from '../journal/queries.ts';
@@ -22,6 +23,7 @@ type Props = {
   onClose: () => void;
   /** Goes under the search box, such as an offer to add what was typed. */
   renderOffer?: (search: string, clearSearch: () => void) => ReactNode;
+  footer?: ReactNode;
 };
 
 /** A member's whole shelf, searchable, in a sheet. */
@@ -43,7 +45,7 @@ export function BookPicker(props: Props): ReactNode {
   );
 
   return (
-    <Sheet title={title} onClose={onClose} top={top} body="list">
+    <Sheet title={title} onClose={onClose} top={top} footer={props.footer} body="list">
       <FlashList
         {...LIST_PROPS}
         data={books}
@@ -81,7 +83,11 @@ function BookChoice({
           </Text>
         )}
       </Column>
-      {selected && <CheckCircleIcon size={28} color={colors.primary} weight="fill" />}
+      {selected ? (
+        <CheckCircleIcon size={28} color={colors.primary} weight="fill" />
+      ) : (
+        <CircleIcon size={28} color={colors.outline} weight="light" />
+      )}
     </Touchable>
   );
 }

@@ -1,18 +1,22 @@
 import { localStartOf } from '@journal/domain/days';
+import type { CheckIn } from '@journal/domain/documents';
 import { readerIdsOf } from '@journal/domain/readers';
-import { joinWithAnd } from '@journal/domain/text';
+import { joinWithAnd, plural } from '@journal/domain/text';
 import { useRouter } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMembers } from '../journal/members.ts';
 import type { Reading } from '../store/readings.ts';
-import { BookCover } from './book-cover.tsx';
+import { BookCover, COVER_RATIO } from './book-cover.tsx';
 import { formatMinutes, UNKNOWN_BOOK } from './format.ts';
 import { Column, Row } from './layout.tsx';
+import { Stars } from './rating.tsx';
 import { Text } from './text.tsx';
-import { SPACE } from './theme.ts';
+import { FONT, SPACE } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 import { useFormat } from './use-format.ts';
+
+const COVER_WIDTH = 40;
 
 type Props = {
   reading: Reading;
@@ -20,6 +24,7 @@ type Props = {
   memberId: string;
   /** In place of the day, where a heading already gives it. */
   when?: string;
+  /** With them come the pages and the rating. */
   showsThoughts?: boolean;
 };
 
@@ -35,35 +40,41 @@ export const ReadingRow = memo(function ReadingRow({ reading, memberId, when, sh
   const duration = formatMinutes(checkIn.durationMin);
   const details = [when ?? format.relativeDay(localStartOf(checkIn).day)];
   if (coReaders.length > 0) details.push(`with ${joinWithAnd(coReaders.map(({ name }) => name))}`);
-  const thoughts = showsThoughts ? checkIn.thoughts : undefined;
+  const { thoughts, rating, pageFrom, pageTo }: Partial<CheckIn> = showsThoughts ? checkIn : {};
+  if (pageTo) details.push(pageFrom ? `pages ${pageFrom}–${pageTo}` : `to page ${pageTo}`);
 
   return (
     <Touchable
-      label={[title, duration, ...details, thoughts].filter(Boolean).join(', ')}
+      label={[title, duration, ...details, rating && plural(rating, 'star'), thoughts].filter(Boolean).join(', ')}
       onPress={() => router.navigate({ pathname: '/check-in', params: { id: checkIn.id, memberId } })}
       style={styles.row}
     >
-      <BookCover book={book} width={40} />
-      <Row grow stacks gap="sm">
-        <Column grow>
-          <Text variant="strong" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {details.join(' · ')}
-          </Text>
-          {thoughts && (
-            <Text variant="caption" numberOfLines={3}>
-              {thoughts}
+      <BookCover book={book} width={COVER_WIDTH} />
+      <Column grow gap="xs">
+        <Row stacks gap="sm" style={styles.summary}>
+          <Column grow>
+            <Text variant="strong" numberOfLines={2}>
+              {title}
             </Text>
-          )}
-        </Column>
-        <Text>{duration}</Text>
-      </Row>
+            <Text variant="caption" tone="muted">
+              {details.join(' · ')}
+            </Text>
+          </Column>
+          <Text>{duration}</Text>
+        </Row>
+        {rating && <Stars rating={rating} />}
+        {thoughts && (
+          <Text variant="caption" numberOfLines={3} style={styles.thoughts}>
+            {thoughts}
+          </Text>
+        )}
+      </Column>
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: 6 },
+  row: { flexDirection: 'row', gap: SPACE.md, paddingVertical: 6 },
+  summary: { minHeight: COVER_WIDTH * COVER_RATIO },
+  thoughts: { fontFamily: FONT.serif },
 });

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from './button.tsx';
 import { Column, Row } from './layout.tsx';
 import { Screen, type ScreenProps } from './screen.tsx';
 import { Text } from './text.tsx';
-import { useColors } from './theme.ts';
+import { SPACE, useColors } from './theme.ts';
 
 type Props = Pick<ScreenProps, 'top' | 'footer' | 'body' | 'children'> & { title: string; onClose: () => void };
 
@@ -15,7 +15,7 @@ export function Sheet({ title, onClose, top, ...screen }: Props): ReactNode {
 
   const header = (
     <>
-      <Row>
+      <Row style={styles.header}>
         <Column grow>
           <Text variant="heading" role="heading">
             {title}
@@ -42,3 +42,8 @@ export function Sheet({ title, onClose, top, ...screen }: Props): ReactNode {
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's text, not its padding, lines up with the gutter.
+  header: { marginEnd: -SPACE.lg },
+});

@@ -1,0 +1,62 @@
+import { pageAfter } from '@journal/domain/check-in/pages';
+import type { ChosenBook } from '@journal/domain/check-in/values';
+import { shelfEntryId } from '@journal/domain/documents';
+import { titleAuthorKey } from '@journal/domain/same-book';
+import { stampOf } from '@journal/domain/sync/envelope';
+import { sql } from 'kysely';
+import { findDocument } from '../../../store/documents.ts';
+import { BOOK_SUMMARY_COLUMNS, findOrCreateBook, listShelf, type BookSummary } from '../../../store/shelf.ts';
+import type { Database } from '../../../store/tables.ts';
+import type { Writer } from '../../../store/writer.ts';
+import { shelve } from './shelve.ts';
+
+export async function chosenBook(db: Database, memberId: string, book: BookSummary): Promise<ChosenBook> {
+  const { id, title, author, coverImageKey, totalPages } = book;
+  return { id, title, author, coverImageKey, totalPages, resumePage: await resumePageOf(db, memberId, book) };
+}
+
+async function resumePageOf(db: Database, memberId: string, book: BookSummary): Promise<number | null> {
+  const last = await db
+    .selectFrom('readings')
+    .select(['pageTo', 'readToEnd', 'startMs'])
+    .where('bookId', '=', book.id)
+    .where('memberId', '=', memberId)
+    .where((row) => row('pageTo', 'is not', null).or('readToEnd', '=', 1))
+    .orderBy('startMs', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (!last?.pageTo || last.readToEnd) return null;
+
+  // A book that was finished before that reading is being read again, and has a page to remember.
+  const entry = await findDocument(db, 'shelfEntry', shelfEntryId(memberId, book.id));
+  const isFinishedSince = entry?.status === 'finished' && stampOf(entry, 'status') > last.startMs;
+  return isFinishedSince ? null : pageAfter(last.pageTo, book.totalPages);
+}
+
+/** The family's books of this title, whoever wrote them. */
+function booksTitled(db: Database, title: string): Promise<BookSummary[]> {
+  return db
+    .selectFrom('books')
+    .select(BOOK_SUMMARY_COLUMNS)
+    .where(sql<boolean>`instr(titleAuthorKey, ${titleAuthorKey({ title })}) = 1`)
+    .execute();
+}
+
+export async function isTitleOnShelf(db: Database, memberId: string, title: string): Promise<boolean> {
+  const bookIds = (await booksTitled(db, title)).map(({ id }) => id);
+  return (await listShelf(db, memberId, { bookIds })).length > 0;
+}
+
+/** Puts a title on a member's shelf. No author is typed here, so the family's one book of that title is taken for it. */
+export async function addTitle(writer: Writer, memberId: string, title: string): Promise<BookSummary> {
+  const [known, namesake] = await booksTitled(writer.db, title);
+  const book = known && !namesake ? known : await createTitle(writer, title);
+
+  await shelve(writer, [memberId], [{ id: book.id, readToEnd: false }]);
+  return book;
+}
+
+async function createTitle(writer: Writer, title: string): Promise<BookSummary> {
+  const id = await findOrCreateBook(writer, { title, tags: [] });
+  return { id, title, author: null, coverImageKey: null, totalPages: null };
+}

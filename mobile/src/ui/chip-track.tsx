@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../services.ts';
+import { Row } from './layout.tsx';
+import { Text } from './text.tsx';
+import { RADIUS, SPACE, useColors } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+type Props<Value> = {
+  choices: readonly { value: Value; label: string; spokenLabel?: string }[];
+  chosen: Value | null;
+  onChoose: (value: Value) => void;
+};
+
+/** A few short choices, joined in one track that fills the line. With large text they wrap. */
+export function ChipTrack<Value extends string | number>({ choices, chosen, onChoose }: Props<Value>): ReactNode {
+  const colors = useColors();
+  const { haptics } = useServices();
+
+  return (
+    <Row wrap role="radiogroup" style={[styles.track, { backgroundColor: colors.sunken }]}>
+      {choices.map(({ value, label, spokenLabel = label }) => (
+        <Touchable
+          key={value}
+          role="radio"
+          label={spokenLabel}
+          aria-checked={value === chosen}
+          onPress={() => {
+            haptics.selected();
+            onChoose(value);
+          }}
+          style={[styles.chip, value === chosen && { backgroundColor: colors.primary }]}
+        >
+          <Text variant="label" tone={value === chosen ? 'onPrimary' : 'text'} centered>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { borderRadius: RADIUS.card },
+  chip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.card },
+});
