@@ -2,6 +2,11 @@ import { setWasmUrl } from '@lottiefiles/dotlottie-react';
 import lottieWasmUrl from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import skiaWasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { AccessibilityInfo } from 'react-native';
+
+// react-native-web lacks the form with options.
+AccessibilityInfo.announceForAccessibilityWithOptions = (text): void =>
+  AccessibilityInfo.announceForAccessibility(text);
 
 async function startPreview(): Promise<void> {
   setWasmUrl(lottieWasmUrl);

@@ -1,4 +1,4 @@
-import { useRouter, type ErrorBoundaryProps } from 'expo-router';
+import { useCanGoBack, useRouter, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useServices } from '../services.ts';
 import { Button } from '../ui/button.tsx';
@@ -9,12 +9,13 @@ import { HideSplash } from './hide-splash.tsx';
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { monitor } = useServices();
   const router = useRouter();
+  const canGoBack = useCanGoBack();
   useEffect(() => monitor.report('screen', error), [monitor, error]);
 
   const footer = (
     <>
       <Button label="Try again" onPress={() => void retry()} />
-      {router.canGoBack() && <Button kind="quiet" label="Go back" onPress={() => router.back()} />}
+      {canGoBack && <Button kind="quiet" label="Go back" onPress={() => router.back()} />}
     </>
   );
 
