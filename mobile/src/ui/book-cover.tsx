@@ -3,6 +3,7 @@ import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { seriesColor } from './palette.ts';
+import { Photo } from './photo.tsx';
 import { FONT, RADIUS, useColors } from './theme.ts';
 
 /** A cloth cover's height over its width. A photo keeps its own proportions within the same box. */
@@ -14,9 +15,14 @@ export type CoverBook = { title: string; coverImageKey?: string | null };
 
 /** Decorative: whatever shows it names the book. Null is an unknown book. */
 export function BookCover({ book, width }: { book: CoverBook | null; width: number }): ReactNode {
+  const box = { width, height: width * COVER_RATIO };
+  const drawn = book ? <Cloth title={book.title} width={width} /> : <Unknown width={width} />;
+  if (book?.coverImageKey)
+    return <Photo photoKey={book.coverImageKey} {...box} position="bottom" placeholder={drawn} />;
+
   return (
-    <View aria-hidden style={{ width, height: width * COVER_RATIO }}>
-      {book ? <Cloth title={book.title} width={width} /> : <Unknown width={width} />}
+    <View aria-hidden style={box}>
+      {drawn}
     </View>
   );
 }

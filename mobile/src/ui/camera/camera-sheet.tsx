@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { usePermission } from '../../ports/use-permission.ts';
+import { useServices } from '../../services.ts';
+import { Button } from '../button.tsx';
+import { EmptyState } from '../empty-state.tsx';
+import { Sheet } from '../sheet.tsx';
+import { useAction } from '../use-action.ts';
+import { usePhotoLibrary } from './use-photo-library.ts';
+import { Viewfinder } from './viewfinder.tsx';
+
+type Props = {
+  title: string;
+  /** Gets the uri of a temporary file. The sheet then closes. */
+  onPhoto: (uri: string) => void;
+  onClose: () => void;
+  /** Goes above the shutter. */
+  children?: ReactNode;
+};
+
+/** Takes one photo without leaving a form. It is open for as long as it is mounted. */
+export function CameraSheet({ title, onPhoto, onClose, children }: Props): ReactNode {
+  const permission = usePermission('camera');
+  const openSettings = useAction(useServices().permissions.openSettings);
+
+  function finish(uri: string): void {
+    onPhoto(uri);
+    onClose();
+  }
+
+  const openLibrary = usePhotoLibrary(title, finish);
+  const sheet = { title, onClose, closeLabel: 'Cancel' };
+
+  if (permission === 'denied') {
+    const footer = (
+      <>
+        <Button label="Open Settings" onPress={openSettings.run} />
+        <Button kind="quiet" label="Choose from library" onPress={openLibrary} />
+      </>
+    );
+    return (
+      <Sheet {...sheet} footer={footer}>
+        <EmptyState
+          art="camera"
+          title="The camera is switched off"
+          message="Allow it in Settings, choose a photo that you already have, or go back and type."
+        />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet {...sheet} body="list">
+      {permission === 'granted' && (
+        <Viewfinder hint="Hold it flat and fill the picture" onPhoto={finish} onLibrary={openLibrary}>
+          {children}
+        </Viewfinder>
+      )}
+    </Sheet>
+  );
+}

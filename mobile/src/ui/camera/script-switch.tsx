@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useStore } from '../../journal/journal.ts';
+import { CHOSEN_SCRIPT, useScript } from '../../journal/recognition.ts';
+import type { Script } from '../../ports/camera.ts';
+import { ChipTrack } from '../chip-track.tsx';
+import { useAction } from '../use-action.ts';
+
+const SCRIPTS: { value: Script; label: string; spokenLabel: string }[] = [
+  { value: 'Latin', label: 'ABC', spokenLabel: 'Read Latin letters' },
+  { value: 'Chinese', label: '中文', spokenLabel: 'Read Chinese' },
+  { value: 'Japanese', label: '日本語', spokenLabel: 'Read Japanese' },
+  { value: 'Korean', label: '한국어', spokenLabel: 'Read Korean' },
+  { value: 'Devanagari', label: 'देवनागरी', spokenLabel: 'Read Devanagari' },
+];
+
+/** Chooses the script that photos are read in, from now on. `onSwitched` is called once the choice is saved. */
+export function ScriptSwitch({ onSwitched }: { onSwitched?: () => void }): ReactNode {
+  const store = useStore();
+
+  const choose = useAction(async (script: Script) => {
+    await store.write(({ saveSetting }) => saveSetting(CHOSEN_SCRIPT, script));
+    onSwitched?.();
+  });
+
+  return <ChipTrack choices={SCRIPTS} chosen={useScript()} onChoose={choose.run} />;
+}
