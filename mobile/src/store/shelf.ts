@@ -12,7 +12,10 @@ export type ShelfBook = BookSummary & { status: ShelfStatus };
 
 export const BOOK_SUMMARY_COLUMNS = ['books.id', 'title', 'author', 'coverImageKey', 'totalPages'] as const;
 
-type ShelfFilter = { status?: ShelfStatus; search?: string; bookIds?: readonly string[]; limit?: number };
+/** A condition on `books`. A book on no shelf is shown nowhere. */
+export const IS_ON_A_SHELF = sql<boolean>`books.id in (select bookId from shelfEntries)`;
+
+export type ShelfFilter = { status?: ShelfStatus; search?: string; bookIds?: readonly string[]; limit?: number };
 
 /** A member's books, the last read first. One that was never read counts from the day it was added. */
 export function listShelf(db: Database, memberId: string, filter: ShelfFilter = {}): Promise<ShelfBook[]> {
@@ -39,11 +42,13 @@ export function listShelf(db: Database, memberId: string, filter: ShelfFilter = 
 }
 
 /** The family's own copy of a book, whether or not it is on a shelf. */
-export async function findSameBook(db: Database, book: BookIdentity): Promise<BookSummary | null> {
+export async function findSameBook(db: Database, book: BookIdentity, exceptId = ''): Promise<BookSummary | null> {
   const candidates = await db
     .selectFrom('books')
     .select([...BOOK_SUMMARY_COLUMNS, 'isbn'])
     .where((row) => row('titleAuthorKey', '=', titleAuthorKey(book)).or('isbn', '=', book.isbn ?? null))
+    .where('id', '!=', exceptId)
+    .orderBy(IS_ON_A_SHELF, 'desc')
     .orderBy('id')
     .execute();
   return indexBooks(candidates).find(book) ?? null;
