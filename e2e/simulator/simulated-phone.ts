@@ -106,7 +106,9 @@ export class SimulatedPhone {
     const running = kind === 'push' ? this.#push(step) : this.#pull(step);
     void running
       .catch((error) => {
-        if (!app.isDead && !isApiError(error, 'unreachable')) this.#world.problems.push(`${this.name}: ${error}`);
+        // A refresh's reply can lie so long that its token has run out too. The next try gets another.
+        const isExpected = app.isDead || isApiError(error, 'unreachable', 'unauthenticated');
+        if (!isExpected) this.#world.problems.push(`${this.name}: ${error}`);
       })
       .finally(() => app.steps.delete(kind));
   }

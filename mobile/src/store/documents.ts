@@ -59,10 +59,15 @@ export async function storeDocuments(
   const replacedIds = documents.map(({ id }) => id).filter((id) => stored.has(id));
   await forgetDocuments(db, replacedIds);
 
-  for (const some of chunk(documents, ROWS_PER_STATEMENT)) {
-    const rows = some.map((document) => ({ id: document.id, type: document.type, body: JSON.stringify(document) }));
-    await db.insertInto('documents').values(rows).execute();
-  }
+  // A batch at a time, so that no stretch of JavaScript is long enough to freeze the screen.
+  for (const batch of chunk(documents, ROWS_PER_STATEMENT)) await insertDocuments(db, batch);
+}
+
+async function insertDocuments(db: Database, documents: SyncedDocument[]): Promise<void> {
+  await db
+    .insertInto('documents')
+    .values(documents.map((document) => ({ id: document.id, type: document.type, body: JSON.stringify(document) })))
+    .execute();
 
   const indexRows = indexRowsOf(documents);
   for (const table of INDEX_TABLES) {

@@ -2,7 +2,8 @@ import type { Family } from '@journal/domain/api/families';
 import { countUnsent } from '../store/outbox.ts';
 import { databaseFileOf, openStore, type Store, type StoreServices } from '../store/store.ts';
 import type { Api } from './api.ts';
-import { openPhotos, type Photos, type PhotoServices } from './photos/photos.ts';
+import type { PhotoServices } from './photos/photo-services.ts';
+import { openPhotos, type Photos } from './photos/photos.ts';
 import { createSync, type Sync, type SyncServices } from './sync.ts';
 
 /** What becomes of the phone's copy of the journal when it is closed. */

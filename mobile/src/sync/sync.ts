@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Services } from '../services.ts';
+import type { Clock } from '../ports/clock.ts';
+import type { Monitor } from '../ports/monitor.ts';
+import type { Network } from '../ports/network.ts';
 import { CURSOR } from '../store/replica-state.ts';
 import type { Store } from '../store/store.ts';
 import type { Change } from '../store/transaction.ts';
@@ -27,7 +29,7 @@ export type Sync = {
 /** Each runs in a loop of its own, so none waits for another. */
 export type SyncTask = { step: Step; wakesOn: (change: Change) => boolean };
 
-export type SyncServices = Pick<Services, 'clock' | 'network' | 'monitor'>;
+export type SyncServices = { clock: Clock; network: Network; monitor: Monitor };
 
 export function createSync(
   { clock, network, monitor }: SyncServices,
@@ -43,9 +45,8 @@ export function createSync(
   let mayWait = false;
 
   async function pull(signal: AbortSignal): Promise<'again'> {
-    const progress = await replicator.pull({ wait: mayWait, signal });
-    mayWait = progress === 1;
-    status.setState({ connection: 'online', progress });
+    const onProgress = (progress: number): void => status.setState({ connection: 'online', progress });
+    mayWait = (await replicator.pull({ wait: mayWait, signal, onProgress })) === 'caught-up';
     return 'again';
   }
 

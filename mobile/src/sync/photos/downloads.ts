@@ -1,10 +1,10 @@
 import { difference } from 'es-toolkit/array';
-import type { Services } from '../../services.ts';
 import { namedPhotoKeys } from '../../store/photos.ts';
 import type { Store } from '../../store/store.ts';
 import type { Api } from '../api.ts';
 import { isApiError, isEverydayFailure, refusalIn } from '../http.ts';
 import type { Step } from '../retry-loop.ts';
+import type { PhotoServices } from './photo-services.ts';
 
 export type Downloads = {
   fetch: (key: string) => Promise<string | undefined>;
@@ -14,11 +14,7 @@ export type Downloads = {
   close: () => Promise<void>;
 };
 
-export function createDownloads(
-  { monitor, photoFiles }: Pick<Services, 'monitor' | 'photoFiles'>,
-  store: Store,
-  api: Api,
-): Downloads {
+export function createDownloads({ monitor, photoFiles }: PhotoServices, store: Store, api: Api): Downloads {
   const listeners = new Set<(key: string) => void>();
   const underWay = new Map<string, Promise<void>>();
   const closing = new AbortController();

@@ -1,6 +1,5 @@
 import { photoKeyFor } from '@journal/domain/photo-key';
 import type { PhotoKind } from '../../ports/files.ts';
-import type { Services } from '../../services.ts';
 import { documentsNaming, dropUpload, unusedAmong } from '../../store/photos.ts';
 import { PHOTOS_CHECKED_MS } from '../../store/replica-state.ts';
 import type { Store } from '../../store/store.ts';
@@ -8,6 +7,7 @@ import type { Writer } from '../../store/writer.ts';
 import type { Api } from '../api.ts';
 import type { SyncTask } from '../sync.ts';
 import { createDownloads } from './downloads.ts';
+import type { PhotoServices } from './photo-services.ts';
 import { createUploads } from './uploads.ts';
 
 /** A family's photos on this phone. */
@@ -26,8 +26,6 @@ export type Photos = {
   /** Takes the photo out of the documents that name it. */
   discardRefused: (key: string) => Promise<void>;
 };
-
-export type PhotoServices = Pick<Services, 'clock' | 'monitor' | 'newId' | 'photoFiles'>;
 
 type OpenPhotos = { photos: Photos; tasks: SyncTask[]; close: () => Promise<void> };
 

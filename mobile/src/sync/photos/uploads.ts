@@ -1,7 +1,6 @@
 import { missingPhotosReplySchema } from '@journal/domain/api/sync';
 import { DAY_MS } from '@journal/domain/days';
 import { intersection } from 'es-toolkit/array';
-import type { Services } from '../../services.ts';
 import { nextToPush } from '../../store/outbox.ts';
 import { dropUpload, nextToUpload, postponeUpload, refuseUpload } from '../../store/photos.ts';
 import { PHOTOS_CHECKED_MS } from '../../store/replica-state.ts';
@@ -10,6 +9,7 @@ import type { Store } from '../../store/store.ts';
 import type { Api } from '../api.ts';
 import { ApiError, isApiError, refusalIn } from '../http.ts';
 import type { Step } from '../retry-loop.ts';
+import type { PhotoServices } from './photo-services.ts';
 
 export type Uploads = {
   uploadNext: Step;
@@ -17,11 +17,7 @@ export type Uploads = {
   queueLost: Step;
 };
 
-export function createUploads(
-  { clock, photoFiles }: Pick<Services, 'clock' | 'photoFiles'>,
-  store: Store,
-  api: Api,
-): Uploads {
+export function createUploads({ clock, photoFiles }: PhotoServices, store: Store, api: Api): Uploads {
   /** Resolves to the reason, if trying again would not help. */
   async function upload(key: string, signal: AbortSignal): Promise<string | undefined> {
     if (!photoFiles.uriOf(key)) return 'This photo is no longer on this phone.';
