@@ -1,0 +1,1 @@
+export { BookFormScreen as default } from '../../../../features/shelf/form/book-form-screen.tsx';

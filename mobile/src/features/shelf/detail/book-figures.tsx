@@ -1,0 +1,59 @@
+import { plural } from '@journal/domain/text';
+import type { ReactNode } from 'react';
+import { Card } from '../../../ui/card.tsx';
+import { formatMinutes } from '../../../ui/format.ts';
+import { Column, Row } from '../../../ui/layout.tsx';
+import { ProgressBar } from '../../../ui/progress-bar.tsx';
+import { Stars } from '../../../ui/rating.tsx';
+import { Spread } from '../../../ui/spread.tsx';
+import { Text } from '../../../ui/text.tsx';
+import type { BookDetail } from '../data/book-detail.ts';
+
+export function BookFigures({ book, totalMin, averageRating, stoppedPage }: BookDetail): ReactNode {
+  return (
+    <Card>
+      <Spread>
+        <Figure label="Total time" value={formatMinutes(totalMin)} />
+        <Figure label="Average rating" value={averageRating?.toFixed(1) ?? 'None yet'}>
+          {averageRating !== null && <Stars rating={averageRating} />}
+        </Figure>
+      </Spread>
+      {stoppedPage !== null && <PageProgress page={stoppedPage} totalPages={book.totalPages} />}
+    </Card>
+  );
+}
+
+function Figure({ label, value, children }: { label: string; value: string; children?: ReactNode }): ReactNode {
+  return (
+    <Column accessible aria-label={`${label}, ${value}`}>
+      <Row gap="sm">
+        <Text variant="figure">{value}</Text>
+        {children}
+      </Row>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+/** A check-in may go past the book's last page. The count of pages is then wrong, and is left out. */
+function PageProgress({ page, totalPages }: { page: number; totalPages: number | null | undefined }): ReactNode {
+  if (!totalPages || page > totalPages) return <Text variant="label">Stopped on page {page}</Text>;
+
+  return (
+    <Column gap="sm">
+      <ProgressBar label="Pages read" progress={page / totalPages} />
+      <Spread>
+        <Text variant="label">
+          Page {page} of {totalPages}
+        </Text>
+        {page < totalPages && (
+          <Text variant="caption" tone="muted">
+            {plural(totalPages - page, 'page')} to go
+          </Text>
+        )}
+      </Spread>
+    </Column>
+  );
+}

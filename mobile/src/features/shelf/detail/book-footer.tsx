@@ -1,0 +1,30 @@
+import { useRouter } from 'expo-router';
+import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import type { ReactNode } from 'react';
+import { Button } from '../../../ui/button.tsx';
+import { Row, useIsLargeText } from '../../../ui/layout.tsx';
+import type { BookDetail } from '../data/book-detail.ts';
+
+export function BookFooter({ detail }: { detail: BookDetail }): ReactNode {
+  const router = useRouter();
+  const isLargeText = useIsLargeText();
+  const params = { bookId: detail.book.id };
+
+  return (
+    <Row stacks gap="sm">
+      <Button
+        grow={!isLargeText}
+        label={readLabel(detail)}
+        icon={BookOpenIcon}
+        onPress={() => router.navigate({ pathname: '/check-in', params })}
+      />
+      <Button kind="secondary" label="New excerpt" onPress={() => router.navigate({ pathname: '/excerpt', params })} />
+    </Row>
+  );
+}
+
+function readLabel({ book, stoppedPage, timesRead, checkInCount }: BookDetail): string {
+  const isFinished = stoppedPage === null && (timesRead > 0 || book.status === 'finished');
+  if (isFinished) return 'Read again';
+  return checkInCount > 0 ? 'Read on' : 'Read now';
+}

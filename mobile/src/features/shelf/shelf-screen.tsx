@@ -1,0 +1,104 @@
+import { plural } from '@journal/domain/text';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { chunk } from 'es-toolkit/array';
+import { useRouter, useScrollToTop } from 'expo-router';
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { useActiveMember } from '../../journal/members.ts';
+import type { ShelfBook } from '../../store/shelf.ts';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { Row, useIsLargeText } from '../../ui/layout.tsx';
+import { LIST_PROPS } from '../../ui/screen.tsx';
+import { TabScreen } from '../../ui/tab-screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { NothingFound } from './nothing-found.tsx';
+import { ShelfFilters } from './shelf-filters.tsx';
+import { ShelfRow, useShelfLayout } from './shelf-row.tsx';
+import { useShelf, type ShelfControls } from './use-shelf.ts';
+
+export function ShelfScreen(): ReactNode {
+  const { id } = useActiveMember();
+
+  // Keyed, so that one member's search and filter never hide another's books.
+  return <MemberShelf key={id} memberId={id} />;
+}
+
+function MemberShelf({ memberId }: { memberId: string }): ReactNode {
+  const router = useRouter();
+  const { shelf, ...controls } = useShelf(memberId);
+
+  return (
+    <TabScreen
+      title="Shelf"
+      body={shelf?.isBare ? 'scroll' : 'list'}
+      headerRight={<Button kind="quiet" label="Import" onPress={() => router.navigate('/import')} />}
+      footer={<AddButtons />}
+    >
+      {shelf?.isBare && (
+        <EmptyState
+          art="shelf"
+          title="Add your first book"
+          message="Scan its cover or barcode, or type it in by hand."
+        />
+      )}
+      {shelf && !shelf.isBare && <Bookcase books={shelf.books} {...controls} />}
+    </TabScreen>
+  );
+}
+
+function Bookcase({ books, filter, changeFilter, showMore }: ShelfControls & { books: ShelfBook[] }): ReactNode {
+  const { booksPerRow, coverWidth } = useShelfLayout();
+  const list = useRef<FlashListRef<ShelfBook[]>>(null);
+  useScrollToTop(list);
+
+  // Both stay the same while a search is typed, so that no row is redrawn before the answer comes.
+  const rows = useMemo(() => chunk(books, booksPerRow), [books, booksPerRow]);
+  const renderRow = useCallback(
+    ({ item }: { item: ShelfBook[] }) => <ShelfRow books={item} coverWidth={coverWidth} />,
+    [coverWidth],
+  );
+
+  return (
+    <FlashList
+      {...LIST_PROPS}
+      ref={list}
+      data={rows}
+      renderItem={renderRow}
+      onEndReached={showMore}
+      onEndReachedThreshold={3}
+      ListHeaderComponent={<ShelfFilters filter={filter} onChange={changeFilter} />}
+      ListEmptyComponent={<NothingFound {...filter} />}
+      ListFooterComponent={<BookCount count={books.length} />}
+    />
+  );
+}
+
+function BookCount({ count }: { count: number }): ReactNode {
+  if (count === 0) return null;
+
+  return (
+    <Text variant="caption" tone="muted" centered>
+      {plural(count, 'book')}
+    </Text>
+  );
+}
+
+function AddButtons(): ReactNode {
+  const router = useRouter();
+  const grow = !useIsLargeText();
+
+  return (
+    <Row stacks gap="sm">
+      <Button grow={grow} label="Scan" icon={CameraIcon} onPress={() => router.navigate('/scan')} />
+      <Button
+        grow={grow}
+        kind="secondary"
+        label="Manual"
+        icon={PencilSimpleIcon}
+        onPress={() => router.navigate('/book-form')}
+      />
+    </Row>
+  );
+}
