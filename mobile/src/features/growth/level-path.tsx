@@ -62,7 +62,11 @@ function Step({ step, totalMin }: { step: JourneyStep; totalMin: number }): Reac
             {isNext ? describeWayToNextLevel(totalMin) : describeDay(step, format)}
           </Text>
         </Column>
-        {isNext && <ProgressBar label={`Progress to ${level.name}`} progress={progressToNextLevel(totalMin)} />}
+        {isNext && (
+          <Column aria-hidden>
+            <ProgressBar label={`Progress to ${level.name}`} progress={progressToNextLevel(totalMin)} />
+          </Column>
+        )}
       </Column>
     </Row>
   );

@@ -25,7 +25,9 @@ export function UnearnedBadgeRow({ badge }: { badge: UnearnedBadge }): ReactNode
             {sentence}
           </Text>
         </Column>
-        <ProgressBar label={`Progress to ${name}`} progress={count / target} />
+        <Column aria-hidden>
+          <ProgressBar label={`Progress to ${name}`} progress={count / target} />
+        </Column>
       </Column>
     </Row>
   );

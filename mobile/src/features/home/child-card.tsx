@@ -3,7 +3,7 @@ import { levelAt } from '@journal/domain/levels';
 import { useRouter } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '../../ui/art/avatar.tsx';
 import { LevelArt } from '../../ui/art/level-art.tsx';
 import { TouchableCard } from '../../ui/card.tsx';
@@ -23,6 +23,7 @@ export function ChildCard({ child, standing }: { child: Member; standing: Standi
   const { totalMin, todayMin, streakDays, plan } = standing;
   const router = useRouter();
   const colors = useColors();
+  const windowWidth = useWindowDimensions().width;
 
   const level = levelAt(totalMin).name;
   const wayToNext = describeWayToNextLevel(totalMin);
@@ -38,21 +39,23 @@ export function ChildCard({ child, standing }: { child: Member; standing: Standi
     >
       <Row stacks gap="md">
         <View style={styles.picture}>
-          <LevelArt level={level} size={88} />
+          <LevelArt level={level} size={Math.min(88, windowWidth / 4.5)} />
           <View style={[styles.face, { borderColor: colors.surface }]}>
             <Avatar avatarKey={child.avatarKey} size={34} />
           </View>
         </View>
         <Column grow style={styles.words}>
-          <Spread>
-            <Text variant="subheading">{child.name}</Text>
-            <Row gap="xs">
-              <Text variant="label" tone={todayMin > 0 ? 'text' : 'muted'}>
-                {today}
-              </Text>
-              <CaretRightIcon size={16} color={colors.outline} weight="bold" />
-            </Row>
-          </Spread>
+          <Row gap="xs">
+            <Column grow>
+              <Spread>
+                <Text variant="subheading">{child.name}</Text>
+                <Text variant="label" tone={todayMin > 0 ? 'text' : 'muted'}>
+                  {today}
+                </Text>
+              </Spread>
+            </Column>
+            <CaretRightIcon size={16} color={colors.outline} weight="bold" />
+          </Row>
           <Text variant="caption" tone="muted">
             {level} · {wayToNext}
           </Text>

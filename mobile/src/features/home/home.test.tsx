@@ -36,7 +36,7 @@ test('Home lists the three latest check-ins', async () => {
 test('a new reader’s Home says what to do', async () => {
   await openApp({ journal: [mia] });
 
-  expect(await screen.findByText(/Read a story, then tap Start check-in/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Read a story, then check in/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -56,7 +56,7 @@ test('a plan for one book counts only that book’s minutes', async () => {
 
   await openApp({ journal: [mia, gruffalo, onShelf(mia, gruffalo), aPlan({ bookId: gruffalo.id }), ...checkIns] });
 
-  expect(await screen.findByLabelText('Plans, Goal: 5 of 20 min, 0 of 30 days, The Gruffalo')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Plans, Goal: 5 of 20 min, 0 of 30 days · The Gruffalo')).toBeOnTheScreen();
 });
 
 describe('a timer', () => {

@@ -10,19 +10,18 @@ import { Text } from '../../ui/text.tsx';
 import { SPACE, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { GoalRing } from './goal-ring.tsx';
-import { describePlanDays, describePlanToday } from './words.ts';
+import { describePlanSoFar, describePlanToday } from './words.ts';
 
 /** The current plan, or the way to make one. It opens Plans. */
 export function PlanRow({ memberId, standing }: { memberId: string; standing: PlanStanding | null }): ReactNode {
   const router = useRouter();
   const colors = useColors();
   const title = standing ? describePlanToday(standing) : 'Make a reading plan';
-  const days = standing && describePlanDays(standing);
-  const bookTitle = standing?.book?.title;
+  const detail = standing && describePlanSoFar(standing);
 
   return (
     <Touchable
-      label={['Plans', title, days, bookTitle].filter(Boolean).join(', ')}
+      label={['Plans', title, detail].filter(Boolean).join(', ')}
       onPress={() => router.navigate({ pathname: '/plans', params: { memberId } })}
       style={[styles.row, { borderColor: colors.sunken }]}
     >
@@ -30,17 +29,12 @@ export function PlanRow({ memberId, standing }: { memberId: string; standing: Pl
       <Column grow>
         <Spread>
           <Text variant="label">{title}</Text>
-          {days && (
-            <Text variant="caption" tone="muted">
-              {days}
+          {detail && (
+            <Text variant="caption" tone="muted" numberOfLines={2}>
+              {detail}
             </Text>
           )}
         </Spread>
-        {bookTitle && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {bookTitle}
-          </Text>
-        )}
       </Column>
       <CaretRightIcon size={16} color={colors.outline} weight="bold" />
     </Touchable>

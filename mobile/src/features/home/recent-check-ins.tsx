@@ -1,11 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Reading } from '../../store/readings.ts';
 import { SpotArt } from '../../ui/art/spot-art.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ReadingRow } from '../../ui/reading-row.tsx';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
+import { SPACE } from '../../ui/theme.ts';
 
 export function RecentCheckIns({ memberId, readings }: { memberId: string; readings: Reading[] }): ReactNode {
   const router = useRouter();
@@ -23,14 +25,18 @@ export function RecentCheckIns({ memberId, readings }: { memberId: string; readi
 
 function FirstStory(): ReactNode {
   return (
-    <Row accessible stacks gap="md">
+    <Row accessible stacks gap="md" style={styles.firstStory}>
       <SpotArt name="welcome" size={112} />
       <Column grow>
         <Text variant="subheading">Wake the seed</Text>
         <Text variant="caption" tone="muted">
-          Read a story, then tap Start check-in. Every minute helps it grow.
+          Read a story, then check in. Every minute helps it grow.
         </Text>
       </Column>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  firstStory: { paddingVertical: SPACE.lg },
+});

@@ -9,6 +9,7 @@ export function describePlanToday({ plan, todayMin, isTodayMet }: PlanStanding):
   return isTodayMet ? 'Today’s goal met' : `Goal: ${todayMin} of ${plan.dailyTargetMin} min`;
 }
 
-export function describePlanDays({ metDayCount, dayCount }: PlanStanding): string {
-  return `${metDayCount} of ${plural(dayCount, 'day')}`;
+export function describePlanSoFar({ metDayCount, dayCount, book }: PlanStanding): string {
+  const days = `${metDayCount} of ${plural(dayCount, 'day')}`;
+  return book ? `${days} · ${book.title}` : days;
 }

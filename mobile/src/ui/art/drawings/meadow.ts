@@ -15,6 +15,14 @@ const STARS = place(
 
 const PEBBLES = fill('wood', oval(46, 180, 4, 2.4), oval(56, 186, 2, 1.4), oval(150, 176, 3.4, 2.2));
 
+const SEED_MOUND = fill(
+  'soil',
+  oval(73, 156, 13, 8),
+  oval(92, 155, 15, 8),
+  oval(112, 155, 14, 8),
+  oval(129, 156, 12, 8),
+);
+
 function hills(width: number): Drawing['parts'] {
   return [
     fill('hillFar', `M${width * 0.25} 156C${width * 0.55} 140 ${width * 0.75} 104 ${width} 118V156Z`),
@@ -32,6 +40,8 @@ function ground(width: number): Drawing['parts'] {
 export function meadowDrawing(level: LevelName, width: number): Drawing {
   // What grows, and the weather, each have a place of their own. The round picture's backdrop has none.
   const plants = LEVEL_DRAWINGS[level].parts.filter((part) => isGroup(part) && part.x !== undefined);
+  if (level === 'Seed') plants.push(SEED_MOUND);
+
   const scene = place({ x: width - MEADOW_HEIGHT - 4 }, STARS, PEBBLES, ...plants);
 
   return { width, height: MEADOW_HEIGHT, parts: [...hills(width), ...ground(width), scene] };
