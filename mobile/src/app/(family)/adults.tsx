@@ -1,0 +1,1 @@
+export { AdultsScreen as default } from '../../features/me/adults/adults-screen.tsx';
