@@ -35,6 +35,8 @@ export type Format = {
   relativeDay: (day: Day) => string;
   /** "2 Mar", with the year unless it is this one. */
   shortDate: (day: Day) => string;
+  /** "2 Mar", in any year. */
+  dayAndMonth: (day: Day) => string;
   /** "2 March 2027" */
   longDate: (day: Day) => string;
   /** "Tuesday" */
@@ -73,6 +75,7 @@ export function createFormat(locale: Locale, today: Day): Format {
     time: (wallTime) => time(`${wallTime}:00Z`),
     relativeDay,
     shortDate,
+    dayAndMonth: withoutYear,
     longDate: formatter({ day: 'numeric', month: 'long', year: 'numeric' }),
     weekday,
     month: formatter({ month: 'long' }),
