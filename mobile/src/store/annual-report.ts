@@ -31,7 +31,7 @@ export type AnnualReport = {
   companion: Companion | null;
 };
 
-const RUNNERS_UP = 4;
+const RUNNERS_UP = 3;
 
 /** Null for a year with no check-ins. Its keywords take longer, and come from `readKeywords`. */
 export async function readAnnualReport(db: Database, memberId: string, year: number): Promise<AnnualReport | null> {
@@ -63,7 +63,7 @@ export async function readAnnualReport(db: Database, memberId: string, year: num
 }
 
 async function findCompanion(db: Database, memberId: string, period: Period): Promise<Companion | null> {
-  const shared = await readingsIn(db, memberId, period)
+  const shared = await readingsIn(db, [memberId], period)
     .innerJoin('readings as theirs', 'theirs.id', 'readings.id')
     .select(({ fn }) => ['theirs.memberId', fn.sum<number>('readings.durationMin').as('minutes')])
     .where('theirs.memberId', '!=', memberId)

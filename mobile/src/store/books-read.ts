@@ -10,7 +10,7 @@ export type BookRead = BookSummary & { tags: string[]; minutes: number; checkInC
  * their shelf is unknown to them, and left out.
  */
 export async function listBooksRead(db: Database, memberId: string, period: Period): Promise<BookRead[]> {
-  const totals = readingsIn(db, memberId, period)
+  const totals = readingsIn(db, [memberId], period)
     .select(({ fn }) => [
       'bookId',
       fn.sum<number>('durationMin').as('minutes'),

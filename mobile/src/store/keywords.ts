@@ -12,7 +12,7 @@ type Phone = { language: string; zone: Zone };
 /** The top five words of a member's thoughts and excerpt notes in a year. It loads the word splitters. */
 export async function readKeywords(db: Database, memberId: string, year: number, phone: Phone): Promise<string[]> {
   const thoughtsText = sql<string>`body ->> 'thoughts'`;
-  const thoughts = await readingsIn(db, memberId, wholeYear(year))
+  const thoughts = await readingsIn(db, [memberId], wholeYear(year))
     .innerJoin('documents', 'documents.id', 'readings.id')
     .select(thoughtsText.as('text'))
     .where(thoughtsText, 'is not', null)
