@@ -1,7 +1,12 @@
 import { Stack } from 'expo-router';
 import { use, type ReactNode } from 'react';
+import { Celebrations } from '../features/growth/celebrations.tsx';
+import { PlanReminders } from '../features/plans/plan-reminders.tsx';
+import { PurchaseDelivery } from '../features/premium/purchase-delivery.tsx';
+import { BookLookUps } from '../features/scan/book-look-ups.tsx';
 import { ActiveMemberContext } from '../journal/members.ts';
 import { useSessionState } from '../journal/session.ts';
+import { ParentGatesProvider } from '../ui/parent-gate.tsx';
 import { HideSplash } from './hide-splash.tsx';
 import { JournalProvider } from './journal-provider.tsx';
 import { useStackOptions } from './navigation-look.tsx';
@@ -13,7 +18,13 @@ export function FamilyLayout(): ReactNode {
   return (
     <JournalProvider key={state.family.id} inFamily={state}>
       <HideSplash />
-      <FamilyStack />
+      <ParentGatesProvider>
+        <FamilyStack />
+      </ParentGatesProvider>
+      <Celebrations />
+      <PlanReminders />
+      <PurchaseDelivery />
+      <BookLookUps />
     </JournalProvider>
   );
 }

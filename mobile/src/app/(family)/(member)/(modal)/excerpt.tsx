@@ -1,0 +1,1 @@
+export { ExcerptScreen as default } from '../../../../features/excerpts/form/excerpt-screen.tsx';

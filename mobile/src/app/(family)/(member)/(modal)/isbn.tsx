@@ -1,0 +1,1 @@
+export { IsbnScreen as default } from '../../../../features/scan/camera/isbn-screen.tsx';

@@ -1,0 +1,1 @@
+export { ScannedBookScreen as default } from '../../../../features/scan/list/scanned-book-screen.tsx';

@@ -1,0 +1,1 @@
+export { ScannedListScreen as default } from '../../../../features/scan/list/scanned-list-screen.tsx';

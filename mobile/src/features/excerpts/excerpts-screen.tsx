@@ -1,0 +1,103 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRouter, useScrollToTop } from 'expo-router';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useActiveMember } from '../../journal/members.ts';
+import { useJournalQuery } from '../../journal/queries.ts';
+import { listExcerpts, type ExcerptEntry } from '../../store/excerpts.ts';
+import { Button } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { ExcerptCard } from '../../ui/excerpt-card.tsx';
+import { LIST_PROPS } from '../../ui/screen.tsx';
+import { SearchBox } from '../../ui/search-box.tsx';
+import { TabScreen } from '../../ui/tab-screen.tsx';
+import { SPACE } from '../../ui/theme.ts';
+
+const FIRST_PAGE_SIZE = 30;
+
+export function ExcerptsScreen(): ReactNode {
+  const { id } = useActiveMember();
+
+  // Keyed, so that one member's search never hides another's excerpts.
+  return <MemberExcerpts key={id} memberId={id} />;
+}
+
+function MemberExcerpts({ memberId }: { memberId: string }): ReactNode {
+  const router = useRouter();
+  const list = useRef<FlashListRef<ExcerptEntry>>(null);
+  useScrollToTop(list);
+
+  const [filter, setFilter] = useState({ search: '', limit: FIRST_PAGE_SIZE });
+  const found = useJournalQuery(['excerpts', memberId, filter], async (db) => {
+    const entries = await listExcerpts(db, memberId, filter);
+    return { entries, hasNone: entries.length === 0 && filter.search === '' };
+  });
+
+  function searchFor(search: string): void {
+    setFilter({ search, limit: FIRST_PAGE_SIZE });
+    list.current?.scrollToTop();
+  }
+
+  function showMore(): void {
+    if (found?.entries.length === filter.limit) setFilter({ ...filter, limit: filter.limit * 2 });
+  }
+
+  function startNew(): void {
+    // A search would hide the new excerpt.
+    searchFor('');
+    router.navigate('/excerpt');
+  }
+
+  const screen = { title: 'Excerpts', footer: <Button label="New excerpt" icon={PlusIcon} onPress={startNew} /> };
+  if (!found) return <TabScreen {...screen} />;
+
+  if (found.hasNone) {
+    return (
+      <TabScreen {...screen}>
+        <EmptyState
+          art="excerpts"
+          title="Keep the lines you love"
+          message="Photograph a page and its words are copied out for you, or type them in."
+        />
+      </TabScreen>
+    );
+  }
+
+  return (
+    <TabScreen
+      {...screen}
+      body="list"
+      top={<SearchBox label="Search excerpts" value={filter.search} onChange={searchFor} />}
+    >
+      <FlashList
+        {...LIST_PROPS}
+        ref={list}
+        data={found.entries}
+        keyExtractor={({ excerpt }) => excerpt.id}
+        renderItem={renderEntry}
+        onEndReached={showMore}
+        onEndReachedThreshold={2}
+        ListEmptyComponent={
+          <EmptyState
+            art="search"
+            title="No excerpt matches"
+            message="Try a word from its text, its note or its book."
+          />
+        }
+      />
+    </TabScreen>
+  );
+}
+
+function renderEntry({ item }: { item: ExcerptEntry }): ReactElement {
+  return (
+    <View style={styles.entry}>
+      <ExcerptCard entry={item} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { paddingVertical: SPACE.md / 2 },
+});
