@@ -1,4 +1,4 @@
-import { Parser, zhHansModel, zhHantModel } from 'budoux';
+import { Parser, zhHansModel, zhHantModel } from './budoux.cjs';
 import { compact, uniq } from 'es-toolkit';
 
 // Pronouns, particles and adverbs that are hardly ever part of a longer word.

@@ -1,4 +1,4 @@
-import { jaWordModel, Parser, thModel } from 'budoux';
+import { jaWordModel, Parser, thModel } from './budoux.cjs';
 import { partition } from 'es-toolkit';
 import { chineseWords } from './chinese-words.ts';
 
