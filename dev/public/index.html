@@ -17,6 +17,11 @@
       #root {
         display: flex;
       }
+      /* The app draws its own mark on a focused field. */
+      input,
+      textarea {
+        outline: none;
+      }
 
       @media (width > 430px) {
         html {
