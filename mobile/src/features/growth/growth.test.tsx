@@ -23,6 +23,14 @@ describe('Badges', () => {
     expect(await screen.findByRole('button', { name: /3 days in a row, earned 3 January 2027/ })).toBeOnTheScreen();
   });
 
+  test('an earned badge leads to its share card', async () => {
+    await openBadges(evenings({ count: 3 }));
+
+    await tap(/^Little Spark/);
+
+    expect(await screen.findByText('Mia earned a badge', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   test('an unearned badge shows how far there is to go', async () => {
     await openBadges(evenings({ count: 62 }));
 

@@ -17,7 +17,12 @@ export function HomeActions(): ReactNode {
   const colors = useColors();
   const timer = useSetting(RUNNING_TIMER);
   const timedReader = useMembers().find(({ id }) => id === timer?.memberId);
-  const openTimer = (): void => router.navigate('/timer');
+
+  function openTimer(): void {
+    // A stopped timer has only its check-in left to save.
+    if (timer?.stoppedMs) router.navigate({ pathname: '/check-in', params: { memberId: timer.memberId } });
+    else router.navigate('/timer');
+  }
 
   return (
     <>

@@ -80,10 +80,13 @@ describe('a timer', () => {
     expect(await screen.findByText('When did Mia’s reading end?')).toBeOnTheScreen();
   });
 
-  test('that was stopped says that it is not saved yet', async () => {
+  test('that was stopped leads to its unsaved check-in', async () => {
     await openWithTimer({ stoppedMs: Date.parse('2027-03-02T19:58Z') });
 
-    expect(await screen.findByText('Mia’s reading is waiting to be saved')).toBeOnTheScreen();
+    await tap(/Mia’s reading is waiting to be saved/);
+    await tap('Save');
+
+    expect(await screen.findByText('10 min today')).toBeOnTheScreen();
   });
 });
 
