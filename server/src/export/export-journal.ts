@@ -15,18 +15,11 @@ import { zipStream, type ZipEntry } from './zip-stream.ts';
 /** Roughly what the JSON and the CSVs together come to in the zip, for each byte of documents. */
 const ZIPPED_SHARE = 0.2;
 
-export interface JournalExport {
-  zip: Readable;
-  /** The true size is known only at the end. */
-  estimatedBytes: number;
-}
-
-export async function exportJournal(context: Context, caller: Caller): Promise<JournalExport> {
+export async function exportJournal(context: Context, caller: Caller): Promise<Readable> {
   const { clock, db } = context;
   const { familyId } = caller;
   const names = await loadNames(db, familyId);
   const photos = await uploadedPhotos(context, familyId);
-  const estimatedBytes = await estimateBytes(db, familyId, photos);
 
   const entries = [
     textEntry('journal.json', () => journalJson(db, familyId, clock.nowMs())),
@@ -35,7 +28,7 @@ export async function exportJournal(context: Context, caller: Caller): Promise<J
     textEntry('excerpts.csv', () => csv(excerptColumns(names), typeInBatches(db, familyId, 'excerpt'))),
     ...photos.map(photoEntry),
   ];
-  return { zip: zipStream(entries.map((entry) => whileInFamily(db, caller, entry))), estimatedBytes };
+  return zipStream(entries.map((entry) => whileInFamily(db, caller, entry)));
 }
 
 /** A download can outlast its caller's place in the family, so access is checked again for each file. */
@@ -56,9 +49,10 @@ async function uploadedPhotos({ db, files }: Context, familyId: string): Promise
   return stored.filter((file) => namedKeys.has(file.key));
 }
 
-async function estimateBytes(db: Db, familyId: string, photos: DriveFile[]): Promise<number> {
+export async function estimateExportBytes(context: Context, familyId: string): Promise<number> {
+  const photos = await uploadedPhotos(context, familyId);
   const photoDetails = await Promise.all(photos.map((photo) => photo.getMetaData()));
-  const { documentBytes } = await selectJournal(db, familyId)
+  const { documentBytes } = await selectJournal(context.db, familyId)
     .select((eb) => eb.fn.sum<number | null>('sizeBytes').as('documentBytes'))
     .executeTakeFirstOrThrow();
 

@@ -68,7 +68,7 @@ test('a download fails if its adult was removed after asking for it', async () =
   const { account, family } = await newPartner(server, parent);
   await parent.sendToFamily('DELETE', `/adults/${account.id}`);
 
-  const { zip } = await exportJournal(server.context, { accountId: account.id, familyId: family.id });
+  const zip = await exportJournal(server.context, { accountId: account.id, familyId: family.id });
 
   await expect(buffer(zip)).rejects.toThrow('Access to family lost');
 });
@@ -159,4 +159,13 @@ describe('the books CSV imports again unchanged', () => {
 
     expect(await importedList()).toMatchObject({ books: [{ status }], changed: [] });
   });
+});
+
+test('the estimated size counts the photos', async () => {
+  const { key, jpeg } = await uploadPhoto(parent);
+  await shelve({ coverImageKey: key });
+
+  const { body } = await parent.sendToFamily('GET', '/export/size');
+
+  expect(body.estimatedBytes).toBeGreaterThan(jpeg.length);
 });
