@@ -38,19 +38,20 @@ const typedFieldsSchema = z.object({
   isbn: typedIsbnSchema,
   totalPages: typedWholeNumber(shape.totalPages),
   status: z.enum(SHELF_STATUSES),
-  tags: z.array(z.string()),
-  newTag: z.string(),
   coverImageKey: shape.coverImageKey,
   newCoverUri: z.string().nullable(),
 });
 
 export function bookFormSchema(familyTags: readonly string[]): z.ZodType<TypedBook> {
-  return typedFieldsSchema.transform(({ newTag, ...book }, context) => {
-    const tags = withTags(book.tags, readTypedTags(newTag, familyTags));
+  const tagsSchema = z.object({ tags: z.array(z.string()), newTag: z.string() }).transform((typed, context) => {
+    const tags = withTags(typed.tags, readTypedTags(typed.newTag, familyTags));
     const message = tagsProblem(tags);
     if (message) context.addIssue({ code: 'custom', path: ['newTag'], message });
-    return { ...book, tags };
+    return { tags };
   });
+
+  // Side by side, so that a tag's error shows even while the title is still empty.
+  return typedFieldsSchema.and(tagsSchema);
 }
 
 export function tagsProblem(tags: readonly string[]): string | undefined {

@@ -7,11 +7,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useActiveMember } from '../../journal/members.ts';
 import { BookCover } from '../../ui/book-cover.tsx';
+import { Card } from '../../ui/card.tsx';
 import { ChipTrack } from '../../ui/chip-track.tsx';
+import { Figure } from '../../ui/figure.tsx';
 import { STATUS_LABELS } from '../../ui/format.ts';
 import { Column, Row } from '../../ui/layout.tsx';
-import { Notice } from '../../ui/notice.tsx';
 import { LIST_PROPS } from '../../ui/screen.tsx';
+import { Spread } from '../../ui/spread.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
@@ -31,7 +33,6 @@ export function PreviewList({ preview }: { preview: ImportPreview }): ReactNode 
   const header = (
     <Column gap="lg" style={styles.header}>
       <Summary {...preview} />
-      <Notice>Ratings, reviews and dates are left behind, so an import adds no minutes, streak or badge.</Notice>
       {groups.length > 1 && <ChipTrack choices={groups} chosen={shown} onChoose={setShown} />}
     </Column>
   );
@@ -54,15 +55,27 @@ function Summary({ fresh, alreadyThere, skipped, changed }: ImportPreview): Reac
   useAnnouncement(title);
 
   return (
-    <Column gap="xs">
-      <Text variant="heading" role="heading">
-        {title}
-      </Text>
-      <Text tone="muted">{`${rows}: ${count(fresh)} new, ${count(alreadyThere)} already there, ${count(skipped)} skipped.`}</Text>
-      {changed.length > 0 && (
-        <Text tone="muted">{plural(changed.length, 'book was', 'books were')} adjusted to fit.</Text>
-      )}
-    </Column>
+    <>
+      <Column>
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        <Text tone="muted">
+          The file has {rows}.
+          {changed.length > 0 && ` ${plural(changed.length, 'book was', 'books were')} adjusted to fit.`}
+        </Text>
+      </Column>
+      <Card>
+        <Spread>
+          <Figure label="New" value={count(fresh)} />
+          <Figure label="Already there" value={count(alreadyThere)} />
+          <Figure label="Skipped" value={count(skipped)} />
+        </Spread>
+        <Text variant="caption" tone="muted">
+          Ratings, reviews and dates are left behind, so an import adds no minutes, streak or badge.
+        </Text>
+      </Card>
+    </>
   );
 }
 

@@ -8,7 +8,8 @@ import { useIsLargeText } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { Plank, PLANK_HEIGHT } from './plank.tsx';
+import { Plank, PLANK_HEIGHT } from '../../ui/plank.tsx';
+import { StatusMark } from './status-mark.tsx';
 
 const NARROWEST_COVER = 84;
 const GAP = SPACE.lg;
@@ -44,7 +45,10 @@ const StandingBook = memo(function StandingBook({ book, width }: { book: ShelfBo
       onPress={() => router.navigate({ pathname: '/book', params: { id: book.id } })}
       style={{ width }}
     >
-      <BookCover book={book} width={width} />
+      <View>
+        <BookCover book={book} width={width} />
+        <StatusMark status={book.status} />
+      </View>
       <Text variant="label" centered numberOfLines={isLargeText ? undefined : 2} style={styles.title}>
         {book.title}
       </Text>

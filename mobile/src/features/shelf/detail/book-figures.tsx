@@ -1,8 +1,9 @@
 import { plural } from '@journal/domain/text';
 import type { ReactNode } from 'react';
 import { Card } from '../../../ui/card.tsx';
+import { Figure } from '../../../ui/figure.tsx';
 import { formatMinutes } from '../../../ui/format.ts';
-import { Column, Row } from '../../../ui/layout.tsx';
+import { Column } from '../../../ui/layout.tsx';
 import { ProgressBar } from '../../../ui/progress-bar.tsx';
 import { Stars } from '../../../ui/rating.tsx';
 import { Spread } from '../../../ui/spread.tsx';
@@ -20,20 +21,6 @@ export function BookFigures({ book, totalMin, averageRating, stoppedPage }: Book
       </Spread>
       {stoppedPage !== null && <PageProgress page={stoppedPage} totalPages={book.totalPages} />}
     </Card>
-  );
-}
-
-function Figure({ label, value, children }: { label: string; value: string; children?: ReactNode }): ReactNode {
-  return (
-    <Column accessible aria-label={`${label}, ${value}`}>
-      <Row gap="sm">
-        <Text variant="figure">{value}</Text>
-        {children}
-      </Row>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
-    </Column>
   );
 }
 

@@ -33,7 +33,7 @@ export function BookFormScreen(): ReactNode {
   return (
     <FormScreen title={title} {...opened.form}>
       {params.cameraDenied === '1' && <CameraDeniedNotice />}
-      <CoverField />
+      <CoverField bookId={params.id} />
       <Column gap="sm">
         <TextField
           name="title"

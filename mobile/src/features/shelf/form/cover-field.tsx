@@ -6,19 +6,17 @@ import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useServices } from '../../../services.ts';
 import { BookCover, COVER_RATIO } from '../../../ui/book-cover.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { CameraSheet } from '../../../ui/camera/camera-sheet.tsx';
+import { usePhotoLibrary } from '../../../ui/camera/use-photo-library.ts';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { SPACE } from '../../../ui/theme.ts';
-import { useAction } from '../../../ui/use-action.ts';
-import { OnPlank } from '../plank.tsx';
+import { OnPlank } from '../../../ui/plank.tsx';
 
 const COVER_WIDTH = 96;
 
-export function CoverField(): ReactNode {
-  const { photoPicker } = useServices();
+export function CoverField({ bookId = 'new' }: { bookId: string | undefined }): ReactNode {
   const { values, setValues } = useFormikContext<BookValues>();
   const { title, coverImageKey, newCoverUri } = values;
   const [isCameraOpen, setIsCameraOpen] = useState(false);
@@ -27,10 +25,7 @@ export function CoverField(): ReactNode {
     void setValues((current) => ({ ...current, coverImageKey: null, newCoverUri: uri }));
   }
 
-  const pick = useAction(async () => {
-    const uri = await photoPicker.pick();
-    if (uri) replaceWith(uri);
-  });
+  const openLibrary = usePhotoLibrary(`cover:${bookId}`, replaceWith);
 
   return (
     <Row stacks style={styles.field}>
@@ -49,8 +44,8 @@ export function CoverField(): ReactNode {
         )}
       </OnPlank>
       <Column style={styles.buttons}>
-        <Button kind="quiet" label="Take photo" icon={CameraIcon} onPress={() => setIsCameraOpen(true)} />
-        <Button kind="quiet" label="Pick photo" icon={ImageIcon} onPress={pick.run} />
+        <Button kind="quiet" label="Take a photo" icon={CameraIcon} onPress={() => setIsCameraOpen(true)} />
+        <Button kind="quiet" label="Pick a photo" icon={ImageIcon} onPress={openLibrary} />
         {(newCoverUri ?? coverImageKey) && (
           <Button kind="danger" label="No photo" icon={TrashIcon} onPress={() => replaceWith(null)} />
         )}
