@@ -11,6 +11,12 @@ function findChromium() {
   return path;
 }
 
+/** A zone where it is now about noon, so that midnight never passes during a test. Etc/GMT+3 is behind UTC. */
+function zoneAtNoon() {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
 export default defineConfig({
   testDir: 'e2e/browser',
   testMatch: '*.spec.ts',
@@ -44,6 +50,7 @@ export default defineConfig({
     isMobile: true,
     hasTouch: true,
     locale: 'en-GB',
+    timezoneId: zoneAtNoon(),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

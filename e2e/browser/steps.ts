@@ -16,6 +16,21 @@ export function openTab(phone: Page, name: string) {
   return phone.getByRole('tab', { name, exact: true }).click();
 }
 
+export function choose(phone: Page, name: string) {
+  const options = { name, exact: true };
+  return phone.getByRole('checkbox', options).or(phone.getByRole('radio', options)).check();
+}
+
+/** Keeps the field's day. Tests run at about noon, so a morning time is always in the past. */
+export async function setTime(phone: Page, label: string, time: string) {
+  await press(phone, new RegExp(`^${label},`));
+
+  const picker = phone.getByLabel(`${label} picker`);
+  const [day] = (await picker.inputValue()).split('T');
+  await picker.fill(`${day}T${time}`);
+  await press(phone, 'Done');
+}
+
 export async function signIn(phone: Page, email = newEmail()) {
   await type(phone, 'Email', email);
   await press(phone, 'Email me a code');
