@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import android from 'jest-expo/android/jest-preset.js';
 import ios from 'jest-expo/ios/jest-preset.js';
 
@@ -56,6 +57,8 @@ function acceptanceChecks(platform, preset) {
 // Jest runs the screens: every *.test.tsx. Vitest runs what needs no React Native: every *.test.ts.
 export default {
   testTimeout: 120_000,
+  // The default leaves a core idle, which on two cores doubles the time.
+  maxWorkers: Math.min(availableParallelism(), 6),
   projects: [
     screenTests('ios', ios),
     screenTests('android', android),
