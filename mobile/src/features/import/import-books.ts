@@ -1,6 +1,6 @@
 import type { BookToShelve } from '@journal/domain/book-details';
 import type { BookList, RowReport } from '@journal/domain/book-list/read-book-list';
-import { chunk, partition } from 'es-toolkit/array';
+import { chunk, partition, sortBy } from 'es-toolkit/array';
 import { createPlanner, writeAdditions } from '../../store/add-books.ts';
 import type { Writer } from '../../store/writer.ts';
 
@@ -33,16 +33,14 @@ export async function importBooks(
   onProgress?: (doneCount: number) => void,
 ): Promise<number> {
   const plan = await createPlanner(writer, memberId);
+  const additions = books.map(plan).filter(({ outcome }) => outcome !== 'already-here');
   let doneCount = 0;
-  let addedCount = 0;
 
-  for (const step of chunk(books, BOOKS_PER_STEP)) {
-    const additions = step.map(plan).filter(({ outcome }) => outcome !== 'already-here');
-    await writeAdditions(writer, memberId, additions);
-
-    addedCount += additions.length;
+  // In the order of their ids, a step touches few pages of each index. In any other, a long list outgrows SQLite's cache.
+  for (const step of chunk(sortBy(additions, ['id']), BOOKS_PER_STEP)) {
+    await writeAdditions(writer, memberId, step);
     doneCount += step.length;
     onProgress?.(doneCount);
   }
-  return addedCount;
+  return doneCount;
 }

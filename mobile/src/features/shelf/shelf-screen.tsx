@@ -10,6 +10,7 @@ import type { ShelfBook } from '../../store/shelf.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Row, useIsLargeText } from '../../ui/layout.tsx';
+import { ScannedBooksNotice } from '../../ui/scanned-books-notice.tsx';
 import { LIST_PROPS } from '../../ui/screen.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -34,6 +35,7 @@ function MemberShelf({ memberId }: { memberId: string }): ReactNode {
       title="Shelf"
       body={shelf?.isBare ? 'scroll' : 'list'}
       headerRight={<Button kind="quiet" label="Import" onPress={() => router.navigate('/import')} />}
+      top={<ScannedBooksNotice />}
       footer={<AddButtons />}
     >
       {shelf?.isBare && (
