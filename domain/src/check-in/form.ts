@@ -28,9 +28,8 @@ export function booksReadIn(values: CheckInValues, readers: Reader[]): BookRead[
   return values.books.map((book) => ({ id: book.id, readToEnd: isReadToEnd(book, values, hasChildReader) }));
 }
 
-type FormContext = { memberId: string; members: readonly Reader[]; nowMs: () => number };
-
-export function checkInFormSchema({ memberId, members, nowMs }: FormContext): z.ZodType<Sitting> {
+/** Reads each box of the editor by its own rule. */
+export function sittingSchema(memberId: string, members: readonly Reader[]): z.ZodType<Sitting> {
   const { mode, rating, thoughts } = checkInSchema.shape;
 
   function gather(values: CheckInValues): unknown {
@@ -39,24 +38,28 @@ export function checkInFormSchema({ memberId, members, nowMs }: FormContext): z.
     return { ...values, ...notOffered, books: booksReadIn(values, readers), readerIds: readers.map(({ id }) => id) };
   }
 
-  const sittingSchema = z
-    .object({
-      span: z.custom<Span>(),
-      books: z.array(z.custom<BookRead>()),
-      readerIds: z.array(z.string()),
-      mode,
-      pageFrom: typedPageSchema,
-      pageTo: typedPageSchema,
-      rating,
-      thoughts: typedOptionalText(thoughts),
-    })
-    .superRefine((sitting, context) => {
-      for (const [field, message] of Object.entries(problemsOf(sitting, nowMs()))) {
-        if (message) context.addIssue({ code: 'custom', path: [field], message });
-      }
-    });
+  const boxes = z.object({
+    span: z.custom<Span>(),
+    books: z.array(z.custom<BookRead>()),
+    readerIds: z.array(z.string()),
+    mode,
+    pageFrom: typedPageSchema,
+    pageTo: typedPageSchema,
+    rating,
+    thoughts: typedOptionalText(thoughts),
+  });
+  return z.preprocess(gather, boxes);
+}
 
-  return z.preprocess(gather, sittingSchema);
+type FormContext = { memberId: string; members: readonly Reader[]; nowMs: () => number };
+
+/** Adds the rules that a sitting must meet to be saved. */
+export function checkInFormSchema({ memberId, members, nowMs }: FormContext): z.ZodType<Sitting> {
+  return sittingSchema(memberId, members).superRefine((sitting, context) => {
+    for (const [field, message] of Object.entries(problemsOf(sitting, nowMs()))) {
+      if (message) context.addIssue({ code: 'custom', path: [field], message });
+    }
+  });
 }
 
 function problemsOf(sitting: Sitting, nowMs: number): Partial<Record<keyof Sitting, string>> {

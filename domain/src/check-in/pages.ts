@@ -1,4 +1,5 @@
 import { checkInSchema } from '../documents.ts';
+import { LIMITS } from '../limits.ts';
 import { typedWholeNumber } from '../typed.ts';
 import { soleBookOf } from './books.ts';
 import type { CheckInValues, ChosenBook } from './values.ts';
@@ -39,5 +40,5 @@ export function withMark(values: CheckInValues, bookId: string, isOn: boolean): 
 
 /** Pages count inclusively, so reading resumes on the next one. */
 export function pageAfter(stoppedPage: number, totalPages: number | null): number | null {
-  return stoppedPage === totalPages ? null : stoppedPage + 1;
+  return stoppedPage === totalPages || stoppedPage === LIMITS.pages ? null : stoppedPage + 1;
 }

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useJournalQuery } from '../journal/queries.ts';
 import { listShelf, type ShelfBook } from '../store/shelf.ts';
 import { BookCover } from './book-cover.tsx';
+import { EmptyState } from './empty-state.tsx';
 import { Column } from './layout.tsx';
 import { LIST_PROPS } from './screen.tsx';
 import { SearchBox } from './search-box.tsx';
@@ -31,14 +32,15 @@ export function BookPicker(props: Props): ReactNode {
   const { title, searchLabel = 'Search the shelf', memberId, selectedIds, onPress, onClose, renderOffer } = props;
   const [search, setSearch] = useState('');
   const books = useJournalQuery(['book-picker', memberId, search], (db) => listShelf(db, memberId, { search }));
+  const nextStep = renderOffer ? 'Type a title above to add the first.' : 'Add the first from the Shelf tab.';
 
   const top = (
     <>
       <SearchBox label={searchLabel} value={search} onChange={setSearch} />
       {renderOffer?.(search, () => setSearch(''))}
-      {books?.length === 0 && (
+      {books?.length === 0 && search !== '' && (
         <Text tone="muted" centered>
-          {search === '' ? 'There are no books on this shelf yet.' : 'No book on this shelf matches.'}
+          No book on this shelf matches.
         </Text>
       )}
     </>
@@ -49,6 +51,9 @@ export function BookPicker(props: Props): ReactNode {
       <FlashList
         {...LIST_PROPS}
         data={books}
+        ListEmptyComponent={
+          books && search === '' ? <EmptyState art="shelf" title="No books yet" message={nextStep} /> : null
+        }
         extraData={selectedIds}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <BookChoice book={item} selected={selectedIds.includes(item.id)} onPress={onPress} />}

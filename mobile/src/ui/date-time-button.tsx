@@ -7,6 +7,8 @@ import { RADIUS, SPACE, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 import { useFormat } from './use-format.ts';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type Props = Omit<DateTimePickerProps, 'onCancel'> & { invalid?: boolean };
 
 /** Shows a date or a time, and opens the system's picker for it. */
@@ -17,7 +19,9 @@ export function DateTimeButton({ title, mode, value, onPick, invalid }: Props): 
   const [isOpen, setIsOpen] = useState(false);
 
   const day = format.relativeDay(value.slice(0, 10));
-  const shown = { date: day, time: format.time(value), datetime: `${day} ${format.time(value)}` }[mode];
+  // In a narrow box the line breaks after the day, never before "PM".
+  const time = format.time(value).replace(' ', NO_BREAK_SPACE);
+  const shown = { date: day, time, datetime: `${day} ${time}` }[mode];
 
   return (
     <>

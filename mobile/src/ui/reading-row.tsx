@@ -26,19 +26,23 @@ type Props = {
   when?: string;
   /** With them come the pages and the rating. */
   showsThoughts?: boolean;
+  /** In one book's own list: no cover, and the day in place of the title. */
+  hidesBook?: boolean;
 };
 
 /** One check-in. It opens the editor. */
-export const ReadingRow = memo(function ReadingRow({ reading, memberId, when, showsThoughts }: Props): ReactNode {
+export const ReadingRow = memo(function ReadingRow(props: Props): ReactNode {
+  const { reading, memberId, when, showsThoughts, hidesBook } = props;
   const { checkIn, book } = reading;
   const router = useRouter();
   const format = useFormat();
   const readerIds = readerIdsOf(checkIn);
   const coReaders = useMembers().filter(({ id }) => id !== memberId && readerIds.includes(id));
 
-  const title = book?.title ?? UNKNOWN_BOOK;
+  const day = when ?? format.relativeDay(localStartOf(checkIn).day);
+  const title = hidesBook ? day : (book?.title ?? UNKNOWN_BOOK);
   const duration = formatMinutes(checkIn.durationMin);
-  const details = [when ?? format.relativeDay(localStartOf(checkIn).day)];
+  const details = hidesBook ? [] : [day];
   if (coReaders.length > 0) details.push(`with ${joinWithAnd(coReaders.map(({ name }) => name))}`);
   const { thoughts, rating, pageFrom, pageTo }: Partial<CheckIn> = showsThoughts ? checkIn : {};
   if (pageTo) details.push(pageFrom ? `pages ${pageFrom}–${pageTo}` : `to page ${pageTo}`);
@@ -49,16 +53,18 @@ export const ReadingRow = memo(function ReadingRow({ reading, memberId, when, sh
       onPress={() => router.navigate({ pathname: '/check-in', params: { id: checkIn.id, memberId } })}
       style={styles.row}
     >
-      <BookCover book={book} width={COVER_WIDTH} />
-      <Column grow gap="xs">
-        <Row stacks gap="sm" style={styles.summary}>
+      {!hidesBook && <BookCover book={book} width={COVER_WIDTH} />}
+      <Column grow gap="xs" style={styles.words}>
+        <Row stacks gap="sm" style={!hidesBook && styles.besideCover}>
           <Column grow>
             <Text variant="strong" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="caption" tone="muted">
-              {details.join(' · ')}
-            </Text>
+            {details.length > 0 && (
+              <Text variant="caption" tone="muted">
+                {details.join(' · ')}
+              </Text>
+            )}
           </Column>
           <Text>{duration}</Text>
         </Row>
@@ -75,6 +81,7 @@ export const ReadingRow = memo(function ReadingRow({ reading, memberId, when, sh
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.md, paddingVertical: 6 },
-  summary: { minHeight: COVER_WIDTH * COVER_RATIO },
+  words: { justifyContent: 'center' },
+  besideCover: { minHeight: COVER_WIDTH * COVER_RATIO },
   thoughts: { fontFamily: FONT.serif },
 });

@@ -7,10 +7,14 @@ import { Screen, type ScreenProps } from './screen.tsx';
 import { Text } from './text.tsx';
 import { SPACE, useColors } from './theme.ts';
 
-type Props = Pick<ScreenProps, 'top' | 'footer' | 'body' | 'children'> & { title: string; onClose: () => void };
+type Props = Pick<ScreenProps, 'top' | 'footer' | 'body' | 'children'> & {
+  title: string;
+  closeLabel?: string;
+  onClose: () => void;
+};
 
 /** A native sheet for choosing something without leaving a form. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, top, ...screen }: Props): ReactNode {
+export function Sheet({ title, closeLabel = 'Done', onClose, top, ...screen }: Props): ReactNode {
   const colors = useColors();
 
   const header = (
@@ -21,7 +25,7 @@ export function Sheet({ title, onClose, top, ...screen }: Props): ReactNode {
             {title}
           </Text>
         </Column>
-        <Button kind="quiet" label="Done" onPress={onClose} />
+        <Button kind="quiet" label={closeLabel} onPress={onClose} />
       </Row>
       {top}
     </>

@@ -61,7 +61,9 @@ export function HistoryScreen(): ReactNode {
 
 function DayHeading({ day, minutes }: { day: Day; minutes: number }): ReactNode {
   const colors = useColors();
-  const name = useFormat().relativeDay(day);
+  const { relativeDay, shortDate, weekday } = useFormat();
+  const isOnlyADate = relativeDay(day) === shortDate(day);
+  const name = isOnlyADate ? `${weekday(day)} ${shortDate(day)}` : relativeDay(day);
   const total = formatMinutes(minutes);
 
   return (

@@ -1,10 +1,8 @@
 import { pageAfter } from '@journal/domain/check-in/pages';
 import type { ChosenBook } from '@journal/domain/check-in/values';
-import { shelfEntryId } from '@journal/domain/documents';
 import { titleAuthorKey } from '@journal/domain/same-book';
-import { stampOf } from '@journal/domain/sync/envelope';
 import { sql } from 'kysely';
-import { findDocument } from '../../../store/documents.ts';
+import { stoppedPageOf } from '../../../store/bookmark.ts';
 import { BOOK_SUMMARY_COLUMNS, findOrCreateBook, listShelf, type BookSummary } from '../../../store/shelf.ts';
 import type { Database } from '../../../store/tables.ts';
 import type { Writer } from '../../../store/writer.ts';
@@ -12,25 +10,10 @@ import { shelve } from './shelve.ts';
 
 export async function chosenBook(db: Database, memberId: string, book: BookSummary): Promise<ChosenBook> {
   const { id, title, author, coverImageKey, totalPages } = book;
-  return { id, title, author, coverImageKey, totalPages, resumePage: await resumePageOf(db, memberId, book) };
-}
+  const stoppedPage = await stoppedPageOf(db, memberId, id);
+  const resumePage = stoppedPage === null ? null : pageAfter(stoppedPage, totalPages);
 
-async function resumePageOf(db: Database, memberId: string, book: BookSummary): Promise<number | null> {
-  const last = await db
-    .selectFrom('readings')
-    .select(['pageTo', 'readToEnd', 'startMs'])
-    .where('bookId', '=', book.id)
-    .where('memberId', '=', memberId)
-    .where((row) => row('pageTo', 'is not', null).or('readToEnd', '=', 1))
-    .orderBy('startMs', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  if (!last?.pageTo || last.readToEnd) return null;
-
-  // A book that was finished before that reading is being read again, and has a page to remember.
-  const entry = await findDocument(db, 'shelfEntry', shelfEntryId(memberId, book.id));
-  const isFinishedSince = entry?.status === 'finished' && stampOf(entry, 'status') > last.startMs;
-  return isFinishedSince ? null : pageAfter(last.pageTo, book.totalPages);
+  return { id, title, author, coverImageKey, totalPages, resumePage };
 }
 
 /** The family's books of this title, whoever wrote them. */

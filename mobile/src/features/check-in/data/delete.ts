@@ -1,9 +1,8 @@
-import { thoughtsHeir } from '@journal/domain/check-in/sitting';
 import type { CheckIn } from '@journal/domain/documents';
 import { addingReaders, readerIdsOf, removingReaders } from '@journal/domain/readers';
-import { findDocument, findDocuments } from '../../../store/documents.ts';
+import { findDocument } from '../../../store/documents.ts';
+import { handOverThoughts, moveThoughts } from '../../../store/sittings.ts';
 import type { Writer } from '../../../store/writer.ts';
-import { sittingOf } from './sittings.ts';
 
 type Request = { id: string; memberId: string; scope: 'member' | 'everyone' };
 
@@ -16,14 +15,13 @@ export async function deleteCheckIn(writer: Writer, request: Request): Promise<D
   const checkIn = await findDocument(writer.db, 'checkin', id);
   if (!checkIn) return null;
 
-  const sitting = await sittingOf(writer.db, memberId, checkIn);
-  const heir = thoughtsHeir(checkIn, sitting, scope === 'member' ? readerIdsOf(checkIn) : [memberId]);
-  if (heir) await moveThoughts(writer, id, heir.id);
+  const readerIds = scope === 'member' ? readerIdsOf(checkIn) : [memberId];
+  const heirId = await handOverThoughts(writer, { checkIn, memberId, readerIds });
 
   if (scope === 'member') await writer.edit('checkin', [id], removingReaders([memberId]));
   else await writer.remove([id]);
 
-  return { ...request, checkIn, heirId: heir?.id };
+  return { ...request, checkIn, heirId };
 }
 
 export async function undoDeletion(writer: Writer, { id, memberId, scope, checkIn, heirId }: Deletion): Promise<void> {
@@ -31,12 +29,4 @@ export async function undoDeletion(writer: Writer, { id, memberId, scope, checkI
   else await writer.put('checkin', [{ id, fields: checkIn }]);
 
   if (heirId) await moveThoughts(writer, heirId, id);
-}
-
-async function moveThoughts(writer: Writer, fromId: string, toId: string): Promise<void> {
-  const [from, to] = await findDocuments(writer.db, 'checkin', [fromId, toId]);
-  if (!from || !to) return;
-
-  await writer.edit('checkin', [toId], { thoughts: from.thoughts ?? null });
-  await writer.edit('checkin', [fromId], { thoughts: null });
 }

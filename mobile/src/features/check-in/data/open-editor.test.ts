@@ -3,6 +3,7 @@ import { spanUntil } from '@journal/domain/check-in/span';
 import { miasEditor } from '../../../../test/check-in-store.ts';
 import { aBook, aCheckIn, aMember, dad, gruffalo, leo, mia, onShelf } from '../../../../test/journal.ts';
 import { setShelfStatus } from '../../../store/shelf.ts';
+import { openSaved } from './open-editor.ts';
 
 const matilda = aBook('Matilda', { totalPages: 240 });
 const shelf = [gruffalo, matilda, onShelf(mia, gruffalo), onShelf(mia, matilda)];
@@ -85,4 +86,11 @@ describe('the remembered page', () => {
   test('is kept for a finished book that is being read again', async () => {
     expect((await defaultsAfter([matilda, onShelf(mia, matilda, 'finished'), toPage40])).pageFrom).toBe('41');
   });
+});
+
+test('a saved check-in that is not the viewer’s opens as its reader sees it', async () => {
+  const leos = aCheckIn({ readers: [leo] });
+  const { store } = await miasEditor([leos]);
+
+  expect(await openSaved(store.db, mia, leos.id)).toMatchObject({ member: { name: 'Leo' } });
 });

@@ -3,9 +3,9 @@ import { readersToShelveFor, readersWhoDidNotFinish } from '@journal/domain/chec
 import { checkInsOf, editedFields, thoughtsHolder } from '@journal/domain/check-in/sitting';
 import type { Zone } from '@journal/domain/days';
 import { findDocument } from '../../../store/documents.ts';
+import { sittingOf } from '../../../store/sittings.ts';
 import type { Writer } from '../../../store/writer.ts';
 import { shelve, unfinish } from './shelve.ts';
-import { sittingOf } from './sittings.ts';
 
 export async function saveSitting(writer: Writer, sitting: Sitting, zone: Zone): Promise<void> {
   const checkIns = checkInsOf(sitting, { zone, sittingId: writer.newId(), createdAt: writer.nowIso });

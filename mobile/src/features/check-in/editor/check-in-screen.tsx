@@ -31,22 +31,21 @@ export function CheckInScreen(): ReactNode {
 function EditorLoader({ member, id, bookId }: Params & { member: Member }): ReactNode {
   const { clock } = useServices();
   const opening = useLoadedOnce((db) => (id ? openSaved(db, member, id) : openNew(db, member, clock.nowMs(), bookId)));
-  const title = `${member.name}’s check-in`;
-  if (opening) return <Editor title={title} member={member} opening={opening} />;
+  if (opening) return <Editor opening={opening} />;
 
   return (
-    <Screen title={title}>
+    <Screen title={titleFor(member)}>
       {opening === null && <EmptyState art="search" title="This check-in is gone" message="Someone has deleted it." />}
     </Screen>
   );
 }
 
-function Editor({ title, member, opening }: { title: string; member: Member; opening: Opening }): ReactNode {
-  const { form, zone } = useCheckInForm(member.id, opening);
-  const { edited, recentBooks } = opening;
+function Editor({ opening }: { opening: Opening }): ReactNode {
+  const { form, zone } = useCheckInForm(opening);
+  const { member, edited, recentBooks } = opening;
 
   return (
-    <DraftFormScreen title={title} {...form}>
+    <DraftFormScreen title={titleFor(member)} {...form}>
       {edited ? <EditNotices {...edited} /> : <TimerNotice memberId={member.id} />}
       <TimeField zone={zone} accessory={!edited && <TimerButton memberId={member.id} />} />
       <OverlapNotice memberId={member.id} exceptId={edited?.checkIn.id} />
@@ -57,4 +56,8 @@ function Editor({ title, member, opening }: { title: string; member: Member; ope
       {edited && <DeleteCheckInButton member={member} id={edited.checkIn.id} />}
     </DraftFormScreen>
   );
+}
+
+function titleFor({ name }: Member): string {
+  return `${name}’s check-in`;
 }

@@ -20,17 +20,18 @@ export function NotesFields(): ReactNode {
   const { values, errors } = useFormikContext<CheckInValues>();
   const rating = useFormField<number | null>('rating');
   const colors = useColors();
-  const [isOpen, setIsOpen] = useState(Boolean(values.pageTo || values.rating || values.thoughts || errors.pageFrom));
+  const [startsOpen] = useState(Boolean(values.pageTo || values.rating || values.thoughts || errors.pageFrom));
+  const [isAskedFor, setIsAskedFor] = useState(false);
   const book = soleBookOf(values);
 
-  if (!isOpen) {
+  if (!startsOpen && !isAskedFor) {
     return (
       <ListCard>
         <ListRow
           title={book ? 'Pages, rating, thoughts' : 'Add thoughts'}
           detail={book && values.pageFrom ? `From page ${values.pageFrom}` : undefined}
           trailing={<CaretDownIcon size={18} color={colors.outline} weight="bold" />}
-          onPress={() => setIsOpen(true)}
+          onPress={() => setIsAskedFor(true)}
         />
       </ListCard>
     );
@@ -38,7 +39,7 @@ export function NotesFields(): ReactNode {
 
   return (
     <>
-      {book && <PageFields />}
+      {book && <PageFields asksForLastPage={isAskedFor && book.resumePage !== null} />}
       {book?.totalPages && isPastLastPage(values) && (
         <Notice tone="warning">{`This book has ${plural(book.totalPages, 'page')}. You can still save.`}</Notice>
       )}
@@ -48,20 +49,28 @@ export function NotesFields(): ReactNode {
         label="Thoughts"
         placeholder="What will you want to remember?"
         multiline
+        autoFocus={isAskedFor && !book}
         limit={LIMITS.thoughts}
       />
     </>
   );
 }
 
-function PageFields(): ReactNode {
+function PageFields({ asksForLastPage }: { asksForLastPage: boolean }): ReactNode {
   return (
     <Row stacks gap="sm" style={styles.pages}>
       <Column grow>
         <TextField name="pageFrom" label="From page" inputMode="numeric" selectTextOnFocus next="pageTo" />
       </Column>
       <Column grow>
-        <TextField name="pageTo" label="To page" inputMode="numeric" selectTextOnFocus next="thoughts" />
+        <TextField
+          name="pageTo"
+          label="To page"
+          inputMode="numeric"
+          selectTextOnFocus
+          autoFocus={asksForLastPage}
+          next="thoughts"
+        />
       </Column>
     </Row>
   );

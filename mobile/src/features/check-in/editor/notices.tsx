@@ -8,7 +8,7 @@ import { useMembers } from '../../../journal/members.ts';
 import { useJournalQuery } from '../../../journal/queries.ts';
 import { useServices } from '../../../services.ts';
 import { Notice } from '../../../ui/notice.tsx';
-import { overlappingReaderIds } from '../data/sittings.ts';
+import { overlappingReaderIds } from '../data/overlaps.ts';
 
 export function OverlapNotice({ memberId, exceptId }: { memberId: string; exceptId: string | undefined }): ReactNode {
   const { values, errors, isSubmitting } = useFormikContext<CheckInValues>();

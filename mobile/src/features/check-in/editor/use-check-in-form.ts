@@ -1,4 +1,4 @@
-import { checkInFormSchema, type Sitting } from '@journal/domain/check-in/form';
+import { checkInFormSchema, sittingSchema, type Sitting } from '@journal/domain/check-in/form';
 import { zoneOf } from '@journal/domain/check-in/sitting';
 import type { CheckInValues } from '@journal/domain/check-in/values';
 import type { Zone } from '@journal/domain/days';
@@ -17,7 +17,8 @@ import { clearStoppedTimer } from '../data/timer.ts';
 
 type CheckInForm = { form: FormOptions<CheckInValues, Sitting> & { draftKey: string }; zone: Zone };
 
-export function useCheckInForm(memberId: string, { values, edited }: Opening): CheckInForm {
+export function useCheckInForm({ member, values, edited }: Opening): CheckInForm {
+  const memberId = member.id;
   const { clock, haptics } = useServices();
   const router = useRouter();
   const store = useStore();
@@ -34,8 +35,7 @@ export function useCheckInForm(memberId: string, { values, edited }: Opening): C
   }
 
   async function edit(writer: Writer, id: string, openedWith: CheckInValues, saved: Sitting): Promise<void> {
-    // A phone with a fast clock may have logged it in the future, which is what this edit mends.
-    const opened = checkInFormSchema({ memberId, members, nowMs: () => Infinity }).parse(openedWith);
+    const opened = sittingSchema(memberId, members).parse(openedWith);
     const outcome = await saveEdit(writer, { id, memberId, opened, saved, zone });
     if (outcome === 'gone') throw new UserError('This check-in was deleted on another phone, so it cannot be changed.');
   }

@@ -1,9 +1,10 @@
 import { lengthMinOf, spanFrom, spanProblem, USUAL_LENGTH_MIN } from '@journal/domain/check-in/span';
 import { timedSpan } from '@journal/domain/check-in/timer';
-import { dayAt, instantOf, MINUTE_MS, wallTimeAt } from '@journal/domain/days';
+import { instantOf, MINUTE_MS, wallTimeAt } from '@journal/domain/days';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../../../services.ts';
+import { SpotArt } from '../../../ui/art/spot-art.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Chip } from '../../../ui/chip.tsx';
 import { DateTimeButton } from '../../../ui/date-time-button.tsx';
@@ -21,10 +22,11 @@ type Props = Pick<TimerActions, 'stopAt' | 'discard'> & { startMs: number; name:
 /** Takes the place of Stop, so that a night's sleep is never logged as reading. */
 export function ForgottenTimer({ startMs, name, stopAt, discard }: Props): ReactNode {
   const { zone, nowMs } = useServices().clock;
+  const hasRoomForArt = useWindowDimensions().height > 720;
   const format = useFormat();
   const [span, setSpan] = useState(spanFrom(startMs, USUAL_LENGTH_MIN));
 
-  const start = `${format.relativeDay(dayAt(startMs, zone))} ${format.time(wallTimeAt(startMs, zone))}`;
+  const start = format.time(wallTimeAt(startMs, zone));
   const problem = spanProblem(span, nowMs());
   const canEndNow = spanProblem(timedSpan(startMs, nowMs()), nowMs()) === undefined;
 
@@ -42,11 +44,12 @@ export function ForgottenTimer({ startMs, name, stopAt, discard }: Props): React
   return (
     <Screen title="Timer" footer={footer}>
       <Column centered gap="sm" style={styles.question}>
+        {hasRoomForArt && <SpotArt name="moon" size={180} />}
         <Text variant="heading" role="heading" centered>
           When did the reading end?
         </Text>
         <Text tone="muted" centered>
-          {name}’s timer was left running.{'\n'}Started: {start}
+          {name}’s timer started at {start} and was left running.
         </Text>
         <Duration minutes={lengthMinOf(span)} />
       </Column>

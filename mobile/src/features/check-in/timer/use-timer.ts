@@ -27,7 +27,7 @@ export function useTimer(): { timer: RunningTimer; reader: Member } | undefined 
     if (stoppedReaderId) router.dismissTo({ pathname: '/check-in', params: { memberId: stoppedReaderId } });
   }, [router, stoppedReaderId]);
 
-  return timer && reader ? { timer, reader } : undefined;
+  return timer && reader && !stoppedReaderId ? { timer, reader } : undefined;
 }
 
 export type TimerActions = { stop: () => void; stopAt: (stoppedMs: number) => void; discard: () => void };

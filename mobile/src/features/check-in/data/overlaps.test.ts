@@ -1,7 +1,7 @@
 import { spanFrom } from '@journal/domain/check-in/span';
 import { miasEditor } from '../../../../test/check-in-store.ts';
 import { aCheckIn, dad, leo, mia } from '../../../../test/journal.ts';
-import { overlappingReaderIds } from './sittings.ts';
+import { overlappingReaderIds } from './overlaps.ts';
 
 /** Mia and Dad read from 19:20 to 19:40 UTC. */
 async function whoOverlaps(checkIn, exceptId?) {
