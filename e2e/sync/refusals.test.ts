@@ -51,9 +51,8 @@ test("another phone's later edit mends a refused one", async () => {
 
   dad.services.clock.advance(MINUTE_MS);
   await editBook(dad.store, id, { title: 'Snow' });
-  await syncAll(dad, mum);
 
-  expect(await countUnsent(mum.store.db)).toBe(0);
+  await eventually(async () => expect(await countUnsent(mum.store.db)).toBe(0));
 });
 
 describe('discarding', () => {

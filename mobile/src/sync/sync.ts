@@ -93,7 +93,7 @@ export function createSync(
     start() {
       if (loops.length > 0) return;
 
-      run({ step: push, wakesOn: fillsOutbox }, onSyncFailure);
+      run({ step: push, wakesOn: mayFillOutbox }, onSyncFailure);
       run({ step: pull, wakesOn: () => false }, onSyncFailure);
       for (const task of photoTasks) run(task, onPhotoFailure);
       subscriptions.push(network.onChange(syncNow));
@@ -106,7 +106,7 @@ export function createSync(
   };
 }
 
-/** A save does, and so does starting over, which resets the cursor. */
-function fillsOutbox({ source, documents, settingKeys }: Change): boolean {
-  return source === 'local' && (documents.length > 0 || settingKeys.includes(CURSOR.key));
+/** A save does. So can a move of the cursor: starting over, or news of a refused document. */
+function mayFillOutbox({ documents, settingKeys }: Change): boolean {
+  return documents.length > 0 || settingKeys.includes(CURSOR.key);
 }
