@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { SessionContext } from '../journal/session.ts';
 import { ToastProvider } from '../ui/toast/toasts.tsx';
 import { HideSplash } from './hide-splash.tsx';
-import { useNavigationTheme } from './navigation-look.tsx';
+import { useNavigationTheme, useStackOptions } from './navigation-look.tsx';
 import { TodayProvider } from './today-provider.tsx';
 import { useAppFonts } from './use-app-fonts.ts';
 import { useOpenSession } from './use-open-session.ts';
@@ -17,7 +17,6 @@ export function RootLayout(): ReactNode {
   const hasFonts = useAppFonts();
   if (!hasFonts || stage === 'closed') return null;
 
-  // Only one stage's routes exist at a time, so Back never returns to sign-in.
   return (
     <SessionContext value={session}>
       <ThemeProvider value={theme}>
@@ -25,20 +24,30 @@ export function RootLayout(): ReactNode {
           <ToastProvider>
             <StatusBar style="auto" />
             {stage !== 'in-family' && <HideSplash />}
-            <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-              <Stack.Protected guard={stage === 'in-family'}>
-                <Stack.Screen name="(family)" />
-              </Stack.Protected>
-              <Stack.Protected guard={stage === 'no-family'}>
-                <Stack.Screen name="welcome" />
-              </Stack.Protected>
-              <Stack.Protected guard={stage === 'signed-out'}>
-                <Stack.Screen name="sign-in" />
-              </Stack.Protected>
-            </Stack>
+            <RootStack stage={stage} />
           </ToastProvider>
         </TodayProvider>
       </ThemeProvider>
     </SessionContext>
+  );
+}
+
+const FIRST_ROUTES = { 'in-family': '(family)', 'no-family': 'welcome', 'signed-out': 'sign-in' };
+
+/** Only one stage's routes exist at a time, so Back never returns to sign-in. */
+function RootStack({ stage }: { stage: keyof typeof FIRST_ROUTES }): ReactNode {
+  const current = FIRST_ROUTES[stage];
+
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      {Object.values(FIRST_ROUTES).map((name) => (
+        <Stack.Protected key={name} guard={name === current} redirectTo={current}>
+          <Stack.Screen name={name} options={{ headerShown: false, animation: 'fade' }} />
+        </Stack.Protected>
+      ))}
+      <Stack.Protected guard={stage !== 'signed-out'} redirectTo={current}>
+        <Stack.Screen name="(modal)/delete-account" />
+      </Stack.Protected>
+    </Stack>
   );
 }

@@ -1,10 +1,20 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
+import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
+import { QuotesIcon } from 'phosphor-react-native/src/icons/Quotes';
+import { SmileyIcon } from 'phosphor-react-native/src/icons/Smiley';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FONT, SPACE, TOUCH, useColors } from '../ui/theme.ts';
 
-const TABS = [{ name: 'index', title: 'Home', Glyph: HouseIcon }];
+const TABS = [
+  { name: 'index', title: 'Home', Glyph: HouseIcon },
+  { name: 'shelf', title: 'Shelf', Glyph: BooksIcon },
+  { name: 'stats', title: 'Stats', Glyph: ChartBarIcon },
+  { name: 'excerpts', title: 'Excerpts', Glyph: QuotesIcon },
+  { name: 'me', title: 'Me', Glyph: SmileyIcon },
+];
 
 export function TabsLayout(): ReactNode {
   const colors = useColors();

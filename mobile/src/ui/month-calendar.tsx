@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../journal/today.ts';
 import { useServices } from '../services.ts';
 import { Column, Row } from './layout.tsx';
+import { formatMonthAndYear } from './period-words.ts';
 import { Stepper } from './stepper.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, useColors } from './theme.ts';
@@ -29,7 +30,7 @@ export function MonthCalendar({ from, to, markOf }: Props): ReactNode {
   return (
     <Column gap="xs">
       <Stepper
-        label={`${format.month(month)} ${month.slice(0, 4)}`}
+        label={formatMonthAndYear(month, format)}
         unit="month"
         onPrevious={month > from ? () => setWantedDay(addMonths(month, -1)) : undefined}
         onNext={endOfMonth(month) < to ? () => setWantedDay(addMonths(month, 1)) : undefined}

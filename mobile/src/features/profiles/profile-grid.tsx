@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAddMember } from '../../journal/family.ts';
 import { useStore } from '../../journal/journal.ts';
 import { useMembers } from '../../journal/members.ts';
+import { useSetting } from '../../journal/queries.ts';
 import { ACTIVE_MEMBER_ID } from '../../store/members.ts';
+import { LAST_SYNCED_MS } from '../../store/replica-state.ts';
 import { Avatar } from '../../ui/art/avatar.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -19,6 +21,7 @@ export function ProfileGrid({ onPicked }: { onPicked?: () => void }): ReactNode 
   const store = useStore();
   const colors = useColors();
   const addMember = useAddMember();
+  const hasWholeJournal = typeof useSetting(LAST_SYNCED_MS) === 'number';
 
   const pick = useAction(async (memberId: string) => {
     await store.write(({ saveSetting }) => saveSetting(ACTIVE_MEMBER_ID, memberId));
@@ -27,9 +30,9 @@ export function ProfileGrid({ onPicked }: { onPicked?: () => void }): ReactNode 
 
   return (
     <View style={styles.middle}>
-      {members.length === 0 && (
+      {members.length === 0 && hasWholeJournal && (
         <Text tone="muted" centered>
-          Add each person who reads or is read to. Everyone gets a shelf and a tree of their own.
+          Add each person who reads or is read to. Everyone gets their own shelf and tree.
         </Text>
       )}
       <Row wrap centered style={styles.grid}>

@@ -1,0 +1,1 @@
+export { SchoolLogScreen as default } from '../../../features/school-log/school-log-screen.tsx';
