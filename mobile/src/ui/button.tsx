@@ -5,7 +5,14 @@ import { Text, type Tone } from './text.tsx';
 import { RADIUS, SPACE, TOUCH, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
-const TONES = { primary: 'onPrimary', secondary: 'primary', quiet: 'primary', danger: 'danger' } as const;
+const TONES = {
+  primary: 'onPrimary',
+  secondary: 'primary',
+  quiet: 'primary',
+  danger: 'danger',
+  /** A main action that cannot be undone. */
+  destructive: 'onPrimary',
+} as const;
 
 type ButtonProps = {
   label: string;
@@ -33,6 +40,7 @@ export function Button({ label, kind = 'primary', icon: Glyph, large, grow, busy
       style={[
         styles.button,
         kind === 'primary' && [styles.tall, { backgroundColor: colors.primary }],
+        kind === 'destructive' && [styles.tall, { backgroundColor: colors.danger }],
         kind === 'secondary' && [styles.tall, styles.outlined, { borderColor: colors.primary }],
         large && styles.large,
         grow && styles.grow,

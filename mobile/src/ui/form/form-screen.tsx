@@ -11,6 +11,7 @@ export type FormScreenProps<Values, Parsed> = FormOptions<Values, Parsed> & {
   title?: string;
   headerRight?: ReactNode;
   submitLabel?: string;
+  submitKind?: 'destructive';
   /** False where nothing typed is worth a question, as with a sign-in code. */
   asksBeforeLeaving?: boolean;
   children: ReactNode;
@@ -18,13 +19,13 @@ export type FormScreenProps<Values, Parsed> = FormOptions<Values, Parsed> & {
 
 /** Formik lives in here, so typing redraws the fields and not the screen that lists them. */
 export function FormScreen<Values extends FormikValues, Parsed>(props: FormScreenProps<Values, Parsed>): ReactNode {
-  const { title, headerRight, submitLabel = 'Save', asksBeforeLeaving = true, children } = props;
+  const { title, headerRight, submitLabel = 'Save', submitKind, asksBeforeLeaving = true, children } = props;
   const { formik, failure } = useForm(props);
 
   const footer = (
     <>
       {failure !== undefined && <Notice tone="danger">{failure}</Notice>}
-      <SubmitButton label={submitLabel} />
+      <SubmitButton label={submitLabel} kind={submitKind} />
     </>
   );
 
