@@ -5,8 +5,8 @@ import { AWAITED_PURCHASE, type AwaitedPurchase } from '../store/awaited-purchas
 import { useFamily } from './family.ts';
 import { useSetting } from './queries.ts';
 
-/** No store tells us when a request is declined, so after a day we stop saying that it waits. */
-const APPROVAL_WAIT_MS = DAY_MS;
+/** No store says when it declines or refunds what we wait for, so after a day we stop saying that it is coming. */
+const LONGEST_WAIT_MS = DAY_MS;
 
 export type PremiumStatus = {
   isActive: boolean;
@@ -20,11 +20,11 @@ export function usePremiumStatus(): PremiumStatus {
   const family = useFamily();
   const awaited = useSetting(AWAITED_PURCHASE);
   const nowMs = clock.nowMs();
-  const isGivenUp = awaited?.awaits === 'approval' && nowMs - awaited.sinceMs > APPROVAL_WAIT_MS;
+  const isAwaiting = awaited && nowMs - awaited.sinceMs < LONGEST_WAIT_MS;
 
   return {
     isActive: isPremium(family, nowMs),
     lastDay: family.premiumExpiresAt ? dayAt(Date.parse(family.premiumExpiresAt), clock.zone) : undefined,
-    awaits: isGivenUp ? undefined : awaited?.awaits,
+    awaits: isAwaiting ? awaited.awaits : undefined,
   };
 }

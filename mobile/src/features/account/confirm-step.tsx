@@ -26,6 +26,7 @@ export function ConfirmStep({ title, email, warning, sendCode }: Props): ReactNo
       schema={deleteAccountRequestSchema}
       onSubmit={deleteAccount}
       submitLabel="Delete my account"
+      submitKind="destructive"
       asksBeforeLeaving={false}
     >
       <Notice tone="danger">{warning}</Notice>

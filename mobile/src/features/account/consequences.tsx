@@ -12,12 +12,13 @@ const FOR_THE_FAMILY = [
   {
     icon: BooksIcon,
     title: 'The journal, if you are its only adult',
-    detail: 'Every member, book, check-in, excerpt, photo and backup. To keep a copy, first use Export in Me.',
+    detail:
+      'Every member, book, check-in, photo and backup: export them first to keep a copy. If there are other adults, the journal stays with them.',
   },
   {
     icon: DeviceMobileIcon,
     title: 'This phone’s copy, in any case',
-    detail: 'That includes whatever it has not synced. Other adults keep the journal, and one of them owns it.',
+    detail: 'With whatever it has not synced.',
   },
 ];
 

@@ -6,6 +6,7 @@ import type { PremiumStatus } from '../../journal/premium-status.ts';
 import { useServices } from '../../services.ts';
 import { AwaitingServer } from '../../ui/awaiting-server.tsx';
 import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Points } from '../../ui/points.tsx';
@@ -41,7 +42,11 @@ export function Offer({ awaits }: Pick<PremiumStatus, 'awaits'>): ReactNode {
   const footer = (
     <>
       {problem && <Notice tone="danger">{problem}</Notice>}
-      {awaits && <Points points={[{ icon: HourglassIcon, ...AWAITING_WORDS[awaits] }]} />}
+      {awaits && (
+        <Card>
+          <Points points={[{ icon: HourglassIcon, ...AWAITING_WORDS[awaits] }]} />
+        </Card>
+      )}
       {chosen && awaits !== 'delivery' && (
         <>
           <Button

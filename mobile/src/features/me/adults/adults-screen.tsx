@@ -2,7 +2,7 @@ import type { Adult } from '@journal/domain/api/families';
 import { dayAt } from '@journal/domain/days';
 import { compact } from 'es-toolkit/array';
 import { useRouter } from 'expo-router';
-import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import type { ReactNode } from 'react';
 import { useFamily } from '../../../journal/family.ts';
 import { useAccount } from '../../../journal/journal.ts';
@@ -70,7 +70,9 @@ function AdultRow({ adult, onRemove }: { adult: Adult; onRemove: () => void }): 
       title={adult.email}
       detail={compact([isYou && 'You', adult.id === ownerUserId && 'Owner', since]).join(' · ')}
       trailing={
-        canRemove && <IconButton label={`Remove ${adult.email}`} icon={TrashIcon} tone="danger" onPress={onRemove} />
+        canRemove && (
+          <IconButton label={`Remove ${adult.email}`} icon={UserMinusIcon} tone="danger" onPress={onRemove} />
+        )
       }
     />
   );

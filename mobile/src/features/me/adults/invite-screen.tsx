@@ -1,5 +1,7 @@
 import { inviteSchema, type Invite } from '@journal/domain/api/families';
+import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useApi, useStore } from '../../../journal/journal.ts';
@@ -7,7 +9,7 @@ import { useServices } from '../../../services.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Card } from '../../../ui/card.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
-import { Column } from '../../../ui/layout.tsx';
+import { Points } from '../../../ui/points.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { SPACE } from '../../../ui/theme.ts';
@@ -17,6 +19,11 @@ import { MeGate } from '../me-gate.tsx';
 import { useMoment } from '../use-moment.ts';
 
 const TITLE = 'Invite an adult';
+const WHAT_IT_GIVES = 'A partner or a grandparent joins with a code. They can then see and change the whole journal.';
+const HOW_TO_JOIN = [
+  { icon: DeviceMobileIcon, title: 'They sign in', detail: 'On their own phone, with their own email.' },
+  { icon: KeyIcon, title: 'They choose “Join with a code”', detail: 'The whole journal then comes to their phone.' },
+];
 
 export function InviteScreen(): ReactNode {
   const { sharing } = useServices();
@@ -43,13 +50,12 @@ export function InviteScreen(): ReactNode {
     <MeGate title={TITLE}>
       <Screen title={TITLE} footer={footer}>
         {invite ? (
-          <JoinCode {...invite} />
+          <>
+            <JoinCode {...invite} />
+            <Points points={HOW_TO_JOIN} />
+          </>
         ) : (
-          <EmptyState
-            art="family"
-            title="One journal, on every phone"
-            message="A partner or a grandparent joins with a code. They can then see and change all that your family has logged."
-          />
+          <EmptyState art="family" title="One journal, on every phone" message={WHAT_IT_GIVES} />
         )}
       </Screen>
     </MeGate>
@@ -62,30 +68,26 @@ function JoinCode({ code, expiresAt }: Invite): ReactNode {
   useAnnouncement(spelledOut);
 
   return (
-    <Column gap="lg" style={styles.middle}>
-      <Card style={styles.card}>
-        <Text
-          aria-label={spelledOut}
-          variant="timer"
-          centered
-          selectable
-          adjustsFontSizeToFit
-          numberOfLines={1}
-          style={styles.code}
-        >
-          {code}
-        </Text>
-        <Text variant="caption" tone="muted" centered>
-          Works once, until {moment(expiresAt)}.{'\n'}A new code takes its place.
-        </Text>
-      </Card>
-      <Text centered>On their phone, they sign in with their own email and choose “Join with a code”.</Text>
-    </Column>
+    <Card style={styles.card}>
+      <Text
+        aria-label={spelledOut}
+        variant="timer"
+        centered
+        selectable
+        adjustsFontSizeToFit
+        numberOfLines={1}
+        style={styles.code}
+      >
+        {code}
+      </Text>
+      <Text variant="caption" tone="muted" centered>
+        Works once, until {moment(expiresAt)}.{'\n'}Making a new code cancels this one.
+      </Text>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  middle: { flexGrow: 1, justifyContent: 'center' },
   card: { paddingVertical: SPACE.xl, gap: SPACE.xs },
   code: { fontSize: 38, letterSpacing: 6 },
 });

@@ -1,5 +1,6 @@
 import type { Backup } from '@journal/domain/api/backups';
 import { useRouter } from 'expo-router';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import type { ReactNode } from 'react';
 import { AwaitingServer } from '../../../ui/awaiting-server.tsx';
 import { EmptyState } from '../../../ui/empty-state.tsx';
@@ -41,6 +42,7 @@ function BackupList({ backups }: { backups: Backup[] }): ReactNode {
         {backups.map(({ id, createdAt }) => (
           <ListRow
             key={id}
+            icon={ClockCounterClockwiseIcon}
             title={moment(createdAt)}
             onPress={isOwner ? () => router.navigate({ pathname: '/restore', params: { id } }) : undefined}
           />

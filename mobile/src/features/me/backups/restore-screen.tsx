@@ -1,6 +1,6 @@
-import { restoreSummarySchema, type RestoreSummary } from '@journal/domain/api/backups';
+import { restoreSummarySchema } from '@journal/domain/api/backups';
 import { MINUTE_MS } from '@journal/domain/days';
-import { joinWithAnd, plural } from '@journal/domain/text';
+import { joinWithAnd } from '@journal/domain/text';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApi, useStore } from '../../../journal/journal.ts';
@@ -8,28 +8,16 @@ import { useServerQuery } from '../../../journal/server-query.ts';
 import { useServices } from '../../../services.ts';
 import { AwaitingServer } from '../../../ui/awaiting-server.tsx';
 import { Button } from '../../../ui/button.tsx';
-import { Card } from '../../../ui/card.tsx';
-import { EmptyState } from '../../../ui/empty-state.tsx';
 import { Screen } from '../../../ui/screen.tsx';
-import { Section } from '../../../ui/section.tsx';
-import { Text } from '../../../ui/text.tsx';
 import { useToast } from '../../../ui/toast/toasts.tsx';
 import { useAction } from '../../../ui/use-action.ts';
 import { MeGate } from '../me-gate.tsx';
 import { useMoment } from '../use-moment.ts';
+import { countsIn, RestorePreview } from './restore-preview.tsx';
 import { useBackups } from './use-backups.ts';
 
 /** The server reads the whole backup, to preview it and again to restore it. */
 const TIMEOUT_MS = 2 * MINUTE_MS;
-
-const KINDS = [
-  ['members', 'member'],
-  ['books', 'book'],
-  ['checkIns', 'check-in'],
-  ['excerpts', 'excerpt'],
-  ['plans', 'plan'],
-  ['others', 'other item'],
-] as const;
 
 export function RestoreScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -49,7 +37,7 @@ export function RestoreScreen(): ReactNode {
   const restore = useAction(async () => {
     const restored = await api.call({ ...request, method: 'POST', path: `${path}/restore` });
     haptics.saved();
-    showToast({ title: 'Restored', message: joinWithAnd(countsIn(restored)) || undefined });
+    showToast({ title: 'Restored', message: joinWithAnd(countsIn(restored).map(({ title }) => title)) || undefined });
     if (navigation.isFocused()) navigation.goBack();
   });
 
@@ -60,33 +48,8 @@ export function RestoreScreen(): ReactNode {
   return (
     <MeGate title={title}>
       <Screen title={title} footer={footer}>
-        {missing ? <Preview counts={missing} /> : <AwaitingServer query={preview} />}
+        {missing ? <RestorePreview counts={missing} /> : <AwaitingServer query={preview} />}
       </Screen>
     </MeGate>
   );
-}
-
-function Preview({ counts }: { counts: string[] }): ReactNode {
-  if (counts.length === 0) {
-    return <EmptyState art="shelf" title="Nothing is missing" message="Your journal has all that this backup holds." />;
-  }
-  return (
-    <>
-      <Section title="This backup brings back">
-        <Card>
-          {counts.map((count) => (
-            <Text key={count} variant="figure">
-              {count}
-            </Text>
-          ))}
-        </Card>
-      </Section>
-      <Text tone="muted">They return on every phone. All that you have added or changed since stays as it is.</Text>
-    </>
-  );
-}
-
-/** "1 book", "12 check-ins" */
-function countsIn(summary: RestoreSummary): string[] {
-  return KINDS.filter(([kind]) => summary[kind] > 0).map(([kind, name]) => plural(summary[kind], name));
 }

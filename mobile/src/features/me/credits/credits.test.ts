@@ -5,7 +5,7 @@ const page = readFileSync(new URL('../../../../../docs/credits.md', import.meta.
 const wordsOf = (text) => text.split(/\s+/);
 
 test('the app shows every copyright notice in the docs', () => {
-  const notices = page.match(/Copyright \S[^|]*/g).map((cell) => cell.trim());
+  const notices = page.match(/(?<=\| )Copyright \S[^|]*/g).map((cell) => cell.trim());
 
   expect(CREDITS.works.map(({ copyright }) => copyright)).toEqual(notices);
 });

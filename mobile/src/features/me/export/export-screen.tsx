@@ -28,7 +28,7 @@ export function ExportScreen(): ReactNode {
   return (
     <MeGate title={TITLE}>
       <Screen title={TITLE} footer={<ExportControls />}>
-        <EmptyState art="shelf" title="It is all yours" message="Take everything with you, in one zip file." />
+        <EmptyState art="welcome" title="It is all yours" message="Take everything with you, in one zip file." />
         <Card>
           <Points points={CONTENTS} />
         </Card>

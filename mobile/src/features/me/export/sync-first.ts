@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { countUnsent } from '../../../store/outbox.ts';
 import type { Api } from '../../../sync/api.ts';
 import type { OpenJournal } from '../../../sync/open-journal.ts';
-import { listRefusedChanges } from '../refusals/refused-changes.ts';
+import { countRefusedChanges } from '../refusals/refused-changes.ts';
 
 const LOOK_EVERY_MS = 250;
 const PATIENCE_MS = 30_000;
@@ -18,7 +18,7 @@ export async function syncFirst({ store, sync }: OpenJournal, api: Api, signal: 
   // Restarting would throw away a photo that is halfway up, so a sync that is getting through is left alone.
   if (sync.status.getState().connection === 'offline') sync.syncNow();
 
-  while (stalledMs < PATIENCE_MS && unsentCount > (await listRefusedChanges(store.db)).length) {
+  while (stalledMs < PATIENCE_MS && unsentCount > (await countRefusedChanges(store.db))) {
     await delay(LOOK_EVERY_MS);
     if (signal.aborted) break;
 

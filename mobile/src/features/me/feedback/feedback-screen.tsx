@@ -56,7 +56,7 @@ export function FeedbackScreen(): ReactNode {
           multiline
         />
         <Text variant="caption" tone="muted">
-          It goes with your email address and the app’s version, {appVersion}.
+          We get your email address too, so that we can answer.{'\n'}App version: {appVersion}
         </Text>
         {written.length > 0 && (
           <Section title="From your family">
@@ -79,9 +79,14 @@ function FeedbackCard({ feedback }: { feedback: FeedbackWithState }): ReactNode 
         <Text variant="caption" tone="muted">
           {moment(feedback.sentAt)}
         </Text>
-        {feedback.state === 'queued' ? <Pill tone="accent">Queued</Pill> : <Pill tone="primary">Sent</Pill>}
+        {feedback.state === 'queued' ? <Pill tone="accent">Queued</Pill> : <Pill tone="muted">Sent</Pill>}
       </Spread>
       <Text>{feedback.text}</Text>
+      {feedback.state === 'queued' && (
+        <Text variant="caption" tone="muted">
+          It goes with the next sync.
+        </Text>
+      )}
     </Card>
   );
 }

@@ -35,7 +35,9 @@ export function RefusalCard({ change }: { change: RefusedChange }): ReactNode {
       <Text variant="strong" numberOfLines={3}>
         {change.photoKey ? `Photo · ${name}` : name}
       </Text>
-      <Text tone="accent">{change.reason}</Text>
+      <Text variant="caption" tone="accent">
+        {change.reason}
+      </Text>
       <Row wrap style={styles.actions}>
         <Button kind="danger" label="Discard" onPress={askAndDiscard.run} />
         {form && canOpenForm && <Button kind="quiet" label="Fix" onPress={() => router.navigate(form)} />}

@@ -18,6 +18,17 @@ export async function listRefusedChanges(db: Database): Promise<RefusedChange[]>
   ];
 }
 
+/** A full journal refuses a whole import, so this counts documents without reading them. */
+export async function countRefusedChanges(db: Database): Promise<number> {
+  const photos = await listPhotoRefusals(db);
+  const documents = await db
+    .selectFrom('outbox')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('refusal', 'is not', null)
+    .executeTakeFirstOrThrow();
+  return documents.count + photos.length;
+}
+
 export function discard({ store, photos }: OpenJournal, { document, photoKey }: RefusedChange): Promise<void> {
   return photoKey ? photos.discardRefused(photoKey) : discardRefused(store, document.id);
 }

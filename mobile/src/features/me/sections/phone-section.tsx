@@ -60,7 +60,7 @@ function DiagnosticsRow(): ReactNode {
     <SwitchRow
       icon={BugIcon}
       title="Send crash reports"
-      detail="They hold no names, books or notes"
+      detail="Never with names or notes"
       value={isOn}
       onChange={turn}
     />
