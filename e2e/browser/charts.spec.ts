@@ -30,3 +30,20 @@ test('a touch on a bar shows its week and its minutes', async ({ phone }) => {
 
   await expect(chart.getByText(/ – .* · \d+ (h|min)/)).toBeVisible();
 });
+
+test('a swipe that starts on a chart scrolls the screen', async ({ phone }) => {
+  const chart = await openWeeksChart(phone);
+  const { x, y, width, height } = await chart.boundingBox();
+  const chromium = await phone.context().newCDPSession(phone);
+
+  const middle = { x: x + width / 2, y: y + height / 2 };
+  await chromium.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [middle] });
+  for (const rise of [40, 80, 120]) {
+    await chromium.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ ...middle, y: middle.y - rise }],
+    });
+  }
+
+  await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(y - 80);
+});

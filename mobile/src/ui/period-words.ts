@@ -14,3 +14,8 @@ export function formatPeriod({ from, to }: Period, format: Format): string {
 export function formatMonthAndYear(day: Day, format: Format): string {
   return `${format.month(day)} ${yearOf(day)}`;
 }
+
+/** "Feb 2026 – Jan 2027" */
+export function formatMonths({ from, to }: Period, format: Format): string {
+  return [from, to].map((day) => `${format.month(day).slice(0, 3)}\u00A0${yearOf(day)}`).join(' – ');
+}

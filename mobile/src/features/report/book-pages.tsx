@@ -8,7 +8,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { Plank } from '../../ui/plank.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
-import { Page, PageWords } from './page.tsx';
+import { Page, PageWords, Topic } from './page.tsx';
 
 export function MostReadPage({ book, runnersUp }: { book: BookRead; runnersUp: BookRead[] }): ReactNode {
   const detail = `${formatMinutes(book.minutes)} in ${plural(book.checkInCount, 'check-in')}`;
@@ -29,8 +29,9 @@ function RunnersUp({ books }: { books: BookRead[] }): ReactNode {
   const spoken = books.map(({ title, minutes }) => `${title}, ${formatMinutes(minutes)}`).join('; ');
 
   return (
-    <View accessible role="img" aria-label={`Close behind: ${spoken}`} style={styles.runnersUp}>
-      <Row centered>
+    <View accessible role="img" aria-label={`Also loved: ${spoken}`} style={styles.above}>
+      <Topic>Also loved</Topic>
+      <Row centered style={styles.above}>
         {books.map((book) => (
           <View key={book.id} style={styles.place}>
             <BookCover book={book} width={72} />
@@ -60,9 +61,9 @@ export function RereadPage({ book }: { book: BookRead }): ReactNode {
         {cover}
       </Column>
       <PageWords
-        topic="Again, again!"
+        topic="Most re-read book"
         headline={book.title}
-        detail={`Read to the end ${plural(book.timesReadToEnd, 'time')}`}
+        detail={`${plural(book.timesReadToEnd, 'time')}, cover to cover`}
       />
     </Page>
   );
@@ -70,7 +71,7 @@ export function RereadPage({ book }: { book: BookRead }): ReactNode {
 
 const styles = StyleSheet.create({
   pedestal: { width: 196 },
-  runnersUp: { paddingTop: SPACE.sm },
+  above: { paddingTop: SPACE.md },
   place: { width: '33%', alignItems: 'center' },
   times: { alignItems: 'flex-start', paddingTop: SPACE.sm },
   echo: { position: 'absolute', opacity: 0.35 },

@@ -8,10 +8,11 @@ import { CardBackground, cardPadding } from '../../ui/art/card-background.tsx';
 import { formatMinutes } from '../../ui/format.ts';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
-import { FONT, RADIUS, SPACE, useIsDark } from '../../ui/theme.ts';
+import { FONT, RADIUS, SPACE, useColors, useIsDark } from '../../ui/theme.ts';
 
 export function Cover({ member, year }: { member: Member; year: number }): ReactNode {
   const background = useIsDark() ? 'bedtime' : 'orchard';
+  const { shadow } = useColors();
   const width = useWindowDimensions().width - 2 * SPACE.gutter;
   const [height, setHeight] = useState(0);
 
@@ -21,9 +22,9 @@ export function Cover({ member, year }: { member: Member; year: number }): React
       role="heading"
       aria-label={`${member.name}’s year in books, ${year}`}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.cover, cardPadding(width)]}
+      style={[styles.cover, cardPadding(width), { boxShadow: `0 2px 10px ${shadow}` }]}
     >
-      <View style={StyleSheet.absoluteFill}>
+      <View style={[StyleSheet.absoluteFill, styles.picture]}>
         <CardBackground background={background} width={width} height={height} />
       </View>
       <Column centered style={styles.words}>
@@ -59,7 +60,8 @@ export function Totals({ name, report }: { name: string; report: AnnualReport })
 }
 
 const styles = StyleSheet.create({
-  cover: { borderRadius: RADIUS.card, overflow: 'hidden' },
+  cover: { borderRadius: RADIUS.card },
+  picture: { borderRadius: RADIUS.card, overflow: 'hidden' },
   words: { padding: SPACE.lg },
   year: { fontFamily: FONT.serifBold },
   total: { fontSize: 40, lineHeight: 52 },

@@ -1,3 +1,4 @@
+import { BADGES } from '@journal/domain/badges';
 import type { Member } from '@journal/domain/documents';
 import type { PeriodTotals } from '@journal/domain/stats/periods';
 import { yearOf } from '@journal/domain/stats/years';
@@ -10,8 +11,9 @@ import type { Companion } from '../../store/annual-report.ts';
 import { Avatar } from '../../ui/art/avatar.tsx';
 import { BadgeArt } from '../../ui/art/badge-art.tsx';
 import { SpotArt } from '../../ui/art/spot-art.tsx';
+import { BADGE_WORDS } from '../../ui/badge-words.ts';
 import { BarChart } from '../../ui/charts/bar-chart.tsx';
-import { minutesBar } from '../../ui/charts/minutes-bar.ts';
+import { minutesBar } from '../../ui/charts/period-bars.ts';
 import { minutesScale } from '../../ui/charts/scales.ts';
 import { formatMinutes } from '../../ui/format.ts';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -23,7 +25,14 @@ import { Page, PageWords } from './page.tsx';
 
 export function BestMonthPage({ months, best }: { months: PeriodTotals[]; best: PeriodTotals }): ReactNode {
   const format = useFormat();
+  const today = useToday();
+  const { accent } = useColors();
+
   const name = format.month(best.from);
+  const bars = months.map((month) => ({
+    ...minutesBar(month, 'month', format, today),
+    color: month.from === best.from ? accent : undefined,
+  }));
 
   return (
     <Page>
@@ -31,7 +40,7 @@ export function BestMonthPage({ months, best }: { months: PeriodTotals[]; best: 
       <BarChart
         sentence={`Minutes by month: the most were in ${name}`}
         note="Month by month"
-        bars={months.map((month) => minutesBar(month, 'month', format))}
+        bars={bars}
         scale={minutesScale(months.map(({ minutes }) => minutes))}
       />
     </Page>
@@ -41,11 +50,12 @@ export function BestMonthPage({ months, best }: { months: PeriodTotals[]; best: 
 export function StreakPage({ streak }: { streak: Streak }): ReactNode {
   const format = useFormat();
   const headline = streak.dayCount > 1 ? `${plural(streak.dayCount, 'day')} in a row` : '1 day';
+  const badge = BADGES.findLast(({ kind, target }) => kind === 'streak' && target <= streak.dayCount);
 
   return (
     <Page wash="sky">
       <Row centered>
-        <BadgeArt kind="streak" rank={3} earned size={112} />
+        <BadgeArt kind="streak" rank={badge ? BADGE_WORDS[badge.code].rank : 1} earned size={112} />
       </Row>
       <PageWords topic="Longest streak" headline={headline} detail={formatPeriod(streak, format)} />
     </Page>

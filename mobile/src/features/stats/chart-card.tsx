@@ -32,5 +32,5 @@ export function CardNote({ children }: { children: string }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
-  note: { paddingVertical: SPACE.xs },
+  note: { marginTop: 2, paddingVertical: SPACE.xs },
 });

@@ -2,8 +2,8 @@ import { sumOf, type PeriodTotals } from '@journal/domain/stats/periods';
 import { plural } from '@journal/domain/text';
 import type { ReactNode } from 'react';
 import { BarChart } from '../../ui/charts/bar-chart.tsx';
+import { nameBar } from '../../ui/charts/period-bars.ts';
 import { countScale } from '../../ui/charts/scales.ts';
-import { formatPeriod } from '../../ui/period-words.ts';
 import { useFormat } from '../../ui/use-format.ts';
 import { ChartCard } from './chart-card.tsx';
 
@@ -12,9 +12,8 @@ export function CheckInsCard({ weeks }: { weeks: PeriodTotals[] }): ReactNode {
   const note = `${plural(sumOf(weeks).checkInCount, 'check-in')} in ${weeks.length} weeks`;
 
   const bars = weeks.map((week) => ({
-    name: formatPeriod(week, format),
+    ...nameBar(week, 'week', format),
     valueText: plural(week.checkInCount, 'check-in'),
-    label: format.dayAndMonth(week.from),
     figure: `${week.checkInCount}`,
     parts: [week.checkInCount],
   }));

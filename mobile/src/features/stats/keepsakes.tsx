@@ -1,24 +1,27 @@
 import type { Member } from '@journal/domain/documents';
 import type { Period } from '@journal/domain/stats/periods';
-import { reportYears } from '@journal/domain/stats/years';
+import { isReportOpen, reportYears, yearOf } from '@journal/domain/stats/years';
 import { useRouter } from 'expo-router';
 import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { LevelArt } from '../../ui/art/level-art.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Chip } from '../../ui/chip.tsx';
+import { Chip, Strip } from '../../ui/chip.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ListCard, ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
+import { SPACE } from '../../ui/theme.ts';
 
 /** The ways to what is kept and sent: the Annual Report, and a child's school log. */
 export function Keepsakes({ member, history }: { member: Member; history: Period }): ReactNode {
   const router = useRouter();
   const memberId = member.id;
+  const thisYear = yearOf(history.to);
 
   return (
     <>
-      <Card>
+      <Card style={styles.years}>
         <Row gap="md" stacks>
           <LevelArt level="Forest" size={72} />
           <Column grow>
@@ -26,11 +29,13 @@ export function Keepsakes({ member, history }: { member: Member; history: Period
               Your year in books
             </Text>
             <Text variant="caption" tone="muted">
-              Choose a year to open its Annual Report.
+              {isReportOpen(thisYear, history.to)
+                ? `The ${thisYear} report is ready.`
+                : `${thisYear} opens on 1\u00A0December.`}
             </Text>
           </Column>
         </Row>
-        <Row gap="sm" wrap>
+        <Strip>
           {reportYears(history.from, history.to).map((year) => (
             <Chip
               key={year}
@@ -40,7 +45,7 @@ export function Keepsakes({ member, history }: { member: Member; history: Period
               onPress={() => router.navigate({ pathname: '/report', params: { memberId, year } })}
             />
           ))}
-        </Row>
+        </Strip>
       </Card>
       {member.role === 'child' && (
         <ListCard>
@@ -55,3 +60,8 @@ export function Keepsakes({ member, history }: { member: Member; history: Period
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A Strip reaches out by a gutter, which here is to the card's edges.
+  years: { paddingHorizontal: SPACE.gutter, overflow: 'hidden' },
+});

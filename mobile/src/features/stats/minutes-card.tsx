@@ -1,10 +1,11 @@
 import { WEEKS_PER_PAGE } from '@journal/domain/stats/pages';
 import { averageMinutes, type Period } from '@journal/domain/stats/periods';
 import { plural } from '@journal/domain/text';
+import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { Card } from '../../ui/card.tsx';
 import { BarChart } from '../../ui/charts/bar-chart.tsx';
-import { minutesBar } from '../../ui/charts/minutes-bar.ts';
+import { minutesBar } from '../../ui/charts/period-bars.ts';
 import { minutesScale } from '../../ui/charts/scales.ts';
 import { ChipTrack } from '../../ui/chip-track.tsx';
 import { formatMinutes } from '../../ui/format.ts';
@@ -23,6 +24,7 @@ const UNITS = [
 ] as const;
 
 const STEP_NAMES = { day: 'week', week: `${WEEKS_PER_PAGE} weeks`, month: 'year' };
+const QUIET_NOTE = 'A quiet stretch between stories';
 
 type Props = { overview: Overview; history: Period; paging: Paging };
 
@@ -32,7 +34,8 @@ export function MinutesCard({ overview, history, paging }: Props): ReactNode {
   const { chooseUnit, ...steps } = paging;
 
   const total = describeTotal(totalMin, page, history.to);
-  const note = `${plural(bookCount, 'book')} · about ${formatMinutes(averageMinutes(parts, history))} a ${page.unit}`;
+  const average = `About ${formatMinutes(averageMinutes(parts, history))} a ${page.unit}`;
+  const note = totalMin > 0 ? compact([average, bookCount > 0 && plural(bookCount, 'book')]).join(' · ') : QUIET_NOTE;
 
   return (
     <Card>
@@ -42,8 +45,8 @@ export function MinutesCard({ overview, history, paging }: Props): ReactNode {
         </Text>
         <BarChart
           sentence={`Minutes by ${page.unit}: ${total}, ${note}`}
-          note={totalMin > 0 ? note : 'A quiet stretch between stories'}
-          bars={parts.map((part) => minutesBar(part, page.unit, format))}
+          note={note}
+          bars={parts.map((part) => minutesBar(part, page.unit, format, history.to))}
           scale={minutesScale(parts.map(({ minutes }) => minutes))}
         />
       </Column>

@@ -23,10 +23,12 @@ export function TagsCard({ overview }: { overview: Overview }): ReactNode {
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
 
+  const hasTags = overview.tags.some(({ kind }) => kind === 'tag');
+  const untaggedColor = hasTags ? colors.outline : colors.sunken;
   const slices = overview.tags.map((tag, index) => ({
     ...tag,
     name: upperFirst(tag.name),
-    color: tag.kind === 'untagged' ? colors.outline : seriesColor(colors, index),
+    color: tag.kind === 'untagged' ? untaggedColor : seriesColor(colors, index),
   }));
   const shares = slices.map(({ name, percent }) => `${name} ${percent}%`).join(', ');
   const emptyRing = { name: 'Nothing', minutes: 1, color: colors.sunken };
@@ -40,7 +42,7 @@ export function TagsCard({ overview }: { overview: Overview }): ReactNode {
           {slices.map(({ color, name, percent }) => (
             <LegendRow key={color} color={color} name={name} percent={percent} />
           ))}
-          {slices.every(({ kind }) => kind === 'untagged') && (
+          {!hasTags && (
             <Text variant="caption" tone="muted">
               Read a book with a tag, such as “animals”, and it gets a slice.
             </Text>

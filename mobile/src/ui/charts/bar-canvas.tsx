@@ -1,4 +1,5 @@
 import { Paint } from '@shopify/react-native-skia';
+import { zipObject } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { CartesianChart, StackedBar } from 'victory-native';
 import { useColors } from '../theme.ts';
@@ -16,8 +17,8 @@ export function BarCanvas({ bars, colors, top, chosen, width }: Props): ReactNod
 
   // From 0 to 1, because Victory rounds a range's ends, which would part the bars from the axis's labels.
   const fractions = bars.map((bar, index): Record<string, number> => {
-    const parts = bar.parts.map((value, part) => [partKeys[part], value / top]);
-    return { index, ...Object.fromEntries(parts) };
+    const parts = bar.parts.map((value) => value / top);
+    return { index, ...zipObject(partKeys, parts) };
   });
 
   return (
@@ -37,6 +38,7 @@ export function BarCanvas({ bars, colors, top, chosen, width }: Props): ReactNod
           colors={colors}
           barWidth={Math.min(MOST_BAR_WIDTH, (0.7 * width) / bars.length)}
           barOptions={({ isTop, datumIndex }) => ({
+            color: bars[datumIndex]?.color,
             roundedCorners: isTop ? ROUND_TOP : undefined,
             opacity: chosen && chosen !== bars[datumIndex] ? 0.35 : 1,
             // The colours are close in lightness, so a gap tells them apart.

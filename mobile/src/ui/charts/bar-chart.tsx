@@ -1,7 +1,6 @@
 import { compact } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { Column, Row } from '../layout.tsx';
 import { Text } from '../text.tsx';
 import { RADIUS, SPACE, useColors } from '../theme.ts';
@@ -30,7 +29,7 @@ export function BarChart({ sentence, note, bars, scale, partColors, legend }: Pr
   const headroom = useLineHeight();
   const [width, setWidth] = useState(0);
   const slotWidth = width / bars.length;
-  const { chosen, gesture, step } = useChosenBar(bars, slotWidth);
+  const { chosen, touchHandlers, step } = useChosenBar(bars, slotWidth);
 
   return (
     <Column
@@ -51,23 +50,15 @@ export function BarChart({ sentence, note, bars, scale, partColors, legend }: Pr
       <Row gap="sm" style={[styles.axes, { paddingTop: headroom }]}>
         <ScaleLabels scale={scale} />
         <Column grow onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-          <GestureDetector gesture={gesture} touchAction="pan-y">
-            <View style={styles.touchArea}>
-              <View style={styles.plot}>
-                {width > 0 && (
-                  <BarCanvas
-                    bars={bars}
-                    colors={partColors ?? [growth]}
-                    top={scale.top}
-                    chosen={chosen}
-                    width={width}
-                  />
-                )}
-                <BarFigures bars={bars} slotWidth={slotWidth} top={scale.top} />
-              </View>
-              <BarLabels bars={bars} slotWidth={slotWidth} />
+          <View style={styles.touchArea} {...touchHandlers}>
+            <View style={styles.plot}>
+              {width > 0 && (
+                <BarCanvas bars={bars} colors={partColors ?? [growth]} top={scale.top} chosen={chosen} width={width} />
+              )}
+              <BarFigures bars={bars} slotWidth={slotWidth} top={scale.top} />
             </View>
-          </GestureDetector>
+            <BarLabels bars={bars} slotWidth={slotWidth} />
+          </View>
         </Column>
       </Row>
       {legend?.(chosen)}
@@ -93,7 +84,7 @@ function Callout({ bar, place }: { bar: Bar; place: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { paddingVertical: SPACE.xs },
+  line: { marginTop: 2, paddingVertical: SPACE.xs },
   callout: { flexShrink: 1, paddingHorizontal: SPACE.md, borderRadius: RADIUS.field },
   axes: { alignItems: 'flex-start' },
   // Victory lays a gesture view of its own over the canvas.

@@ -58,7 +58,7 @@ export function BarFigures({ bars, slotWidth, top }: Props & { top: number }): R
     const place = { left: index * slotWidth, width: slotWidth, bottom: (PLOT_HEIGHT * sum(parts)) / top };
     return (
       figure !== undefined && (
-        <Text key={name} variant="label" centered style={[styles.placed, place]}>
+        <Text key={name} variant="label" tone="muted" centered style={[styles.placed, place]}>
           {figure}
         </Text>
       )

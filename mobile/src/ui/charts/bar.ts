@@ -11,6 +11,8 @@ export type Bar = {
   figure?: string;
   /** One for each of the chart's colours, from the foot up. */
   parts: number[];
+  /** For one that stands out. */
+  color?: string;
 };
 
 export const PLOT_HEIGHT = 128;

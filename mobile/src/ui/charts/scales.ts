@@ -3,7 +3,7 @@ export type Scale = { top: number; labels: string[] };
 
 export const PERCENT_SCALE: Scale = { top: 100, labels: ['100%', '50%', '0'] };
 
-const MOST_SHOWN_IN_MINUTES = 100;
+const MOST_SHOWN_IN_MINUTES = 180;
 
 export function minutesScale(minutes: readonly number[]): Scale {
   const most = Math.max(1, ...minutes);

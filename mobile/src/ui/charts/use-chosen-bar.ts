@@ -1,21 +1,24 @@
 import { clamp } from 'es-toolkit/math';
-import { useState } from 'react';
-import { useCompetingGestures, usePanGesture, useTapGesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useRef, useState } from 'react';
+import type { GestureResponderHandlers } from 'react-native';
 import { useServices } from '../../services.ts';
 import type { Bar } from './bar.ts';
 
 type ChosenBar = {
   chosen: Bar | undefined;
-  gesture: ComposedGesture;
+  /** For a view as wide as the bars, whose children take no touches. */
+  touchHandlers: GestureResponderHandlers;
   /** For a screen reader. */
   step: (direction: 1 | -1) => void;
 };
 
-const SLOP = 8;
+/** How far a finger may wander in a tap. */
+const TAP_SLOP = 8;
 
-/** A tap chooses a bar or lets it go, and a sideways slide runs along them. Up or down is left to the screen. */
+/** A tap chooses a bar or lets it go, and a sideways slide runs along them. */
 export function useChosenBar(bars: readonly Bar[], slotWidth: number): ChosenBar {
   const { haptics } = useServices();
+  const touch = useRef({ startX: 0, startY: 0, isTap: true });
   // By name, so that the choice ends when the chart turns to other days.
   const [chosenName, setChosenName] = useState<string>();
   const chosenIndex = bars.findIndex(({ name }) => name === chosenName);
@@ -26,20 +29,26 @@ export function useChosenBar(bars: readonly Bar[], slotWidth: number): ChosenBar
     setChosenName(name);
   }
 
-  function tapAt(x: number): void {
-    const index = Math.floor(x / slotWidth);
-    if (index === chosenIndex) setChosenName(undefined);
-    else choose(index);
-  }
+  // As with a button, the screen takes the touch away as soon as it starts to scroll.
+  const touchHandlers: GestureResponderHandlers = {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant({ nativeEvent: { pageX, pageY } }) {
+      touch.current = { startX: pageX, startY: pageY, isTap: true };
+    },
+    onResponderMove({ nativeEvent: { pageX, pageY, locationX } }) {
+      const sideways = Math.abs(pageX - touch.current.startX);
+      const upOrDown = Math.abs(pageY - touch.current.startY);
+      if (Math.max(sideways, upOrDown) > TAP_SLOP) touch.current.isTap = false;
+      if (!touch.current.isTap && sideways > upOrDown) choose(Math.floor(locationX / slotWidth));
+    },
+    onResponderRelease({ nativeEvent: { locationX } }) {
+      if (!touch.current.isTap) return;
 
-  const tap = useTapGesture({ runOnJS: true, maxDistance: SLOP, onActivate: ({ x }) => tapAt(x) });
-  const slide = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-SLOP, SLOP],
-    failOffsetY: [-SLOP, SLOP],
-    onUpdate: ({ x }) => choose(Math.floor(x / slotWidth)),
-  });
-  const gesture = useCompetingGestures(tap, slide);
+      const index = Math.floor(locationX / slotWidth);
+      if (index === chosenIndex) setChosenName(undefined);
+      else choose(index);
+    },
+  };
 
-  return { chosen: bars[chosenIndex], gesture, step: (direction) => choose(chosenIndex + direction) };
+  return { chosen: bars[chosenIndex], touchHandlers, step: (direction) => choose(chosenIndex + direction) };
 }

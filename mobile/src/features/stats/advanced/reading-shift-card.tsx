@@ -12,7 +12,7 @@ import { PERCENT_SCALE } from '../../../ui/charts/scales.ts';
 import { formatMinutes, MODE_LABELS, type Format } from '../../../ui/format.ts';
 import { Column } from '../../../ui/layout.tsx';
 import { seriesColor } from '../../../ui/palette.ts';
-import { formatMonthAndYear, formatPeriod } from '../../../ui/period-words.ts';
+import { formatMonthAndYear, formatMonths } from '../../../ui/period-words.ts';
 import { Pill } from '../../../ui/pill.tsx';
 import { Stepper } from '../../../ui/stepper.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -41,7 +41,7 @@ export function ReadingShiftCard({ child, history }: { child: Member; history: P
       <ShiftChart months={months} sentence={describeShift(child.name, months, format)} />
       {(monthsBack > 0 || period.from > history.from) && (
         <Stepper
-          label={formatPeriod(period, format)}
+          label={formatMonths(period, format)}
           unit={`${MONTHS_SHOWN} months`}
           onPrevious={period.from > history.from ? () => setMonthsBack(monthsBack + MONTHS_SHOWN) : undefined}
           onNext={monthsBack > 0 ? () => setMonthsBack(monthsBack - MONTHS_SHOWN) : undefined}
@@ -79,7 +79,7 @@ function ShiftChart({ months, sentence }: { months: ModeMonth[]; sentence: strin
 
   return (
     <>
-      <Text style={styles.below}>{sentence}</Text>
+      <Text style={styles.sentence}>{sentence}</Text>
       {latest && (
         <BarChart
           sentence={`Ways of reading by month: ${sentence}`}
@@ -90,7 +90,7 @@ function ShiftChart({ months, sentence }: { months: ModeMonth[]; sentence: strin
           legend={(chosen) => {
             const { month, shares } = months.find((_, index) => bars[index] === chosen) ?? latest;
             return (
-              <Column gap="xs" style={styles.below}>
+              <Column gap="xs" style={styles.legend}>
                 <Text variant="label">{formatMonthAndYear(month, format)}</Text>
                 {shares.map(({ mode, percent }) => (
                   <LegendRow key={mode} color={colorOf(mode)} name={MODE_LABELS[mode]} percent={percent} />
@@ -105,5 +105,6 @@ function ShiftChart({ months, sentence }: { months: ModeMonth[]; sentence: strin
 }
 
 const styles = StyleSheet.create({
-  below: { paddingTop: SPACE.sm },
+  sentence: { paddingTop: SPACE.sm },
+  legend: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
 });
