@@ -79,11 +79,7 @@ function MemberExcerpts({ memberId }: { memberId: string }): ReactNode {
         onEndReached={showMore}
         onEndReachedThreshold={2}
         ListEmptyComponent={
-          <EmptyState
-            art="search"
-            title="No excerpt matches"
-            message="Try a word from its text, its note or its book."
-          />
+          <EmptyState art="search" title="No excerpt matches" message="Try a word from its text, note or book." />
         }
       />
     </TabScreen>

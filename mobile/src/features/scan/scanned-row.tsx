@@ -15,17 +15,18 @@ type Props = { book: ScannedBook; /** Buttons at the row's end. */ children: Rea
 export function ScannedRow({ book, children }: Props): ReactNode {
   const { isbn, title, coverImageKey, lookUp } = book;
   const router = useRouter();
-  const detail = detailOf(book);
+  const { heading, detail } = wordsFor(book);
+  const label = compact([heading, detail]).join(', ');
 
   const content = (
     <>
       <BookCover book={title || coverImageKey ? { title: title ?? '', coverImageKey } : null} width={44} />
       <Column grow>
-        <Text variant="strong" numberOfLines={2}>
-          {title ?? isbn}
+        <Text variant="strong" tone={needsTitle(book) ? 'accent' : 'text'} numberOfLines={2}>
+          {heading}
         </Text>
         {detail && (
-          <Text variant="caption" tone={needsTitle(book) ? 'accent' : 'muted'} numberOfLines={2}>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
             {detail}
           </Text>
         )}
@@ -36,12 +37,12 @@ export function ScannedRow({ book, children }: Props): ReactNode {
   return (
     <Row>
       {lookUp === 'ours' ? (
-        <Row accessible aria-label={describeScanned(book)} style={styles.book}>
+        <Row accessible aria-label={label} style={styles.book}>
           {content}
         </Row>
       ) : (
         <Touchable
-          label={describeScanned(book)}
+          label={label}
           onPress={() => router.navigate({ pathname: '/scanned-book', params: { isbn } })}
           style={styles.book}
         >
@@ -58,15 +59,9 @@ export function needsTitle({ title, lookUp }: ScannedBook): boolean {
   return !title && lookUp !== 'waiting';
 }
 
-function describeScanned(book: ScannedBook): string {
-  return compact([book.title ?? book.isbn, detailOf(book)]).join(', ');
-}
-
-function detailOf({ title, author, lookUp }: ScannedBook): string | null | undefined {
-  if (lookUp === 'ours') return 'Your family has this one';
-  if (title) return author;
-  if (lookUp === 'waiting') return 'Looking it up…';
-  return lookUp === 'failed' ? 'Not looked up. Add its title' : 'Not found. Add its title';
+function wordsFor({ isbn, title, author, lookUp }: ScannedBook): { heading: string; detail?: string | null } {
+  if (title) return { heading: title, detail: lookUp === 'ours' ? 'Your family has this one' : author };
+  return { heading: lookUp === 'waiting' ? 'Looking it up…' : 'Add its title', detail: isbn };
 }
 
 const styles = StyleSheet.create({

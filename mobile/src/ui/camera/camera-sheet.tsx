@@ -10,6 +10,8 @@ import { Viewfinder } from './viewfinder.tsx';
 
 type Props = {
   title: string;
+  /** Names what the photo is for, where the title does not: see usePhotoLibrary. */
+  purpose?: string;
   /** Gets the uri of a temporary file. The sheet then closes. */
   onPhoto: (uri: string) => void;
   onClose: () => void;
@@ -18,7 +20,7 @@ type Props = {
 };
 
 /** Takes one photo without leaving a form. It is open for as long as it is mounted. */
-export function CameraSheet({ title, onPhoto, onClose, children }: Props): ReactNode {
+export function CameraSheet({ title, purpose = title, onPhoto, onClose, children }: Props): ReactNode {
   const permission = usePermission('camera');
   const openSettings = useAction(useServices().permissions.openSettings);
 
@@ -27,7 +29,7 @@ export function CameraSheet({ title, onPhoto, onClose, children }: Props): React
     onClose();
   }
 
-  const openLibrary = usePhotoLibrary(title, finish);
+  const openLibrary = usePhotoLibrary(purpose, finish);
   const sheet = { title, onClose, closeLabel: 'Cancel' };
 
   if (permission === 'denied') {

@@ -6,11 +6,11 @@ import { ChipTrack } from '../chip-track.tsx';
 import { useAction } from '../use-action.ts';
 
 const SCRIPTS: { value: Script; label: string; spokenLabel: string }[] = [
-  { value: 'Latin', label: 'ABC', spokenLabel: 'Read Latin letters' },
-  { value: 'Chinese', label: '中文', spokenLabel: 'Read Chinese' },
-  { value: 'Japanese', label: '日本語', spokenLabel: 'Read Japanese' },
-  { value: 'Korean', label: '한국어', spokenLabel: 'Read Korean' },
-  { value: 'Devanagari', label: 'देवनागरी', spokenLabel: 'Read Devanagari' },
+  { value: 'Latin', label: 'ABC', spokenLabel: 'Read ABC letters' },
+  { value: 'Chinese', label: 'Chinese', spokenLabel: 'Read Chinese' },
+  { value: 'Japanese', label: 'Japanese', spokenLabel: 'Read Japanese' },
+  { value: 'Korean', label: 'Korean', spokenLabel: 'Read Korean' },
+  { value: 'Devanagari', label: 'Hindi', spokenLabel: 'Read Hindi, Marathi or Nepali' },
 ];
 
 /** Chooses the script that photos are read in, from now on. `onSwitched` is called once the choice is saved. */

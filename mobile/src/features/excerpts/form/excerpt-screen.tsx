@@ -1,6 +1,7 @@
 import { LIMITS } from '@journal/domain/limits';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { UserError } from '../../../journal/failure.ts';
 import { useStore } from '../../../journal/journal.ts';
 import { useActiveMember } from '../../../journal/members.ts';
@@ -13,6 +14,7 @@ import { DeleteButton } from '../../../ui/form/delete-button.tsx';
 import { DraftFormScreen } from '../../../ui/form/draft-form-screen.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
 import { Screen } from '../../../ui/screen.tsx';
+import { TYPE } from '../../../ui/theme.ts';
 import {
   addExcerpt,
   editExcerpt,
@@ -22,7 +24,6 @@ import {
   type ExcerptValues,
   type TypedExcerpt,
 } from './excerpt-form.ts';
-import { ExcerptTextField } from './excerpt-text-field.tsx';
 import { PagePhotoField } from './page-photo-field.tsx';
 
 /** Edits the excerpt that the route's `id` names, or writes a new one, from the route's `bookId` if it has one. */
@@ -53,7 +54,16 @@ export function ExcerptScreen(): ReactNode {
       onSubmit={save}
     >
       <PagePhotoField />
-      <ExcerptTextField />
+      <TextField
+        name="text"
+        label="Excerpt"
+        placeholder="Type the words here…"
+        multiline
+        // The form scrolls, so the box grows with its text.
+        scrollEnabled={false}
+        limit={LIMITS.excerptText}
+        style={styles.text}
+      />
       <BookField label="Book" memberId={values.memberId} noneLabel="No book" />
       <TextField name="page" label="Page" next="note" inputMode="numeric" />
       <TextField
@@ -95,3 +105,7 @@ function useSaveExcerpt(
     router.back();
   };
 }
+
+const styles = StyleSheet.create({
+  text: { ...TYPE.excerpt, minHeight: 172 },
+});

@@ -15,6 +15,7 @@ import { RADIUS, SPACE, useColors } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 import { useAnnouncement } from '../../../ui/use-announcement.ts';
 import { PageThumbnail, THUMBNAIL } from './page-thumbnail.tsx';
+import { TrimButton } from './trim-button.tsx';
 import { usePageReader } from './use-page-reader.ts';
 
 const READING = 'Reading the page…';
@@ -38,8 +39,8 @@ export function PagePhotoField(): ReactNode {
       ) : (
         <Row stacks gap="sm" style={styles.sources}>
           {photoKey && <PageThumbnail photoKey={photoKey} onChange={setValue} />}
-          <Source label="Photograph a page" icon={CameraIcon} onPress={openCamera} />
-          <Source label="Choose a photo" icon={ImagesIcon} onPress={openLibrary} />
+          <Source label="Scan a page" icon={CameraIcon} onPress={openCamera} />
+          <Source label="Pick a photo" icon={ImagesIcon} onPress={openLibrary} />
         </Row>
       )}
 
@@ -49,9 +50,10 @@ export function PagePhotoField(): ReactNode {
         </Field>
       )}
       {photoKey && foundText === '' && !isReading && <Notice tone="warning">{NO_TEXT_FOUND}</Notice>}
+      {Boolean(foundText) && <TrimButton />}
 
       {isCameraOpen && (
-        <CameraSheet title="Photograph the page" onPhoto={readPhoto} onClose={() => setIsCameraOpen(false)}>
+        <CameraSheet title="Page photo" onPhoto={readPhoto} onClose={() => setIsCameraOpen(false)}>
           <ScriptSwitch />
         </CameraSheet>
       )}

@@ -18,8 +18,8 @@ export function IsbnScreen(): ReactNode {
 
   async function lookUp({ isbn }: { isbn: string }): Promise<void> {
     const { isRepeat } = await listIsbn(isbn);
-    showToast({ title: isRepeat ? 'Already with your scanned books' : 'Put with your scanned books' });
-    router.back();
+    if (isRepeat) showToast({ title: 'That one is scanned already' });
+    router.dismissTo({ pathname: '/scan', params: { typedIsbn: isbn } });
   }
 
   return (

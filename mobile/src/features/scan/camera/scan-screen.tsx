@@ -1,4 +1,4 @@
-import { Redirect, useRouter } from 'expo-router';
+import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSetting } from '../../../journal/queries.ts';
@@ -18,18 +18,19 @@ import { useScanner } from './use-scanner.ts';
 
 /** One camera for covers and for barcodes. */
 export function ScanScreen(): ReactNode {
+  const { typedIsbn } = useLocalSearchParams<{ typedIsbn?: string }>();
   const permission = usePermission('camera');
   if (permission === 'denied') return <Redirect href="/book-form?cameraDenied=1" />;
 
   return (
     <Screen title="Scan books" body="list" footer={<ListButtons />}>
-      {permission === 'granted' && <Scanner />}
+      {permission === 'granted' && <Scanner key={typedIsbn} typedIsbn={typedIsbn} />}
     </Screen>
   );
 }
 
-function Scanner(): ReactNode {
-  const { hint, latest, putLatestAside, readBarcode, readPhoto } = useScanner();
+function Scanner({ typedIsbn }: { typedIsbn?: string }): ReactNode {
+  const { hint, latest, putLatestAside, readBarcode, readPhoto } = useScanner(typedIsbn);
   const openLibrary = usePhotoLibrary('scan', readPhoto.run);
 
   return (

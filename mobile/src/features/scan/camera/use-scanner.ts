@@ -11,21 +11,21 @@ import { useListIsbn } from '../use-list-isbn.ts';
 
 type Scanner = {
   hint: string;
-  /** The book whose barcode was last in view. While it needs a title, a photo is taken as its cover. */
+  /** The book that was last scanned or typed. While it needs a title, a photo is taken as its cover. */
   latest: ScannedBook | undefined;
   putLatestAside: () => void;
   readBarcode: (digits: string) => Promise<void>;
   readPhoto: Action<[uri: string]>;
 };
 
-export function useScanner(): Scanner {
+export function useScanner(typedIsbn: string | undefined): Scanner {
   const router = useRouter();
   const navigation = useNavigation();
   const explainFailure = useExplainFailure();
   const listIsbn = useListIsbn();
   const readCover = useReadCover();
   const fillFromCover = useFillFromCover();
-  const [sighting, setSighting] = useState<{ isbn?: string; remark?: string }>({});
+  const [sighting, setSighting] = useState<{ isbn?: string; remark?: string }>({ isbn: typedIsbn });
   const latest = useSetting(SCANNED_BOOKS)?.find(({ isbn }) => isbn === sighting.isbn);
 
   // Not an Action, which would ignore a second barcode in the same picture.
@@ -51,7 +51,7 @@ export function useScanner(): Scanner {
   }
 
   return {
-    hint: hintFor(latest, sighting.remark),
+    hint: sighting.remark ?? hintFor(latest),
     latest,
     putLatestAside: () => setSighting({}),
     readBarcode,
@@ -61,8 +61,8 @@ export function useScanner(): Scanner {
   };
 }
 
-function hintFor(latest: ScannedBook | undefined, remark: string | undefined): string {
-  if (latest && needsTitle(latest)) return 'Turn it over and photograph its cover';
-  if (remark) return remark;
-  return latest ? 'Got it. Show the next one' : 'Show a barcode, or photograph a cover';
+function hintFor(latest: ScannedBook | undefined): string {
+  if (!latest) return 'Show a barcode, or snap a cover';
+  if (!needsTitle(latest)) return 'Got it. Show the next one';
+  return latest.lookUp === 'failed' ? 'Kept for later. Or snap its cover' : 'Not found. Snap its cover';
 }

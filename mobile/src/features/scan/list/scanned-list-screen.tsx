@@ -92,7 +92,8 @@ export function ScannedListScreen(): ReactNode {
       />
       {isbnToPhotograph && (
         <CameraSheet
-          title="Photograph its cover"
+          title="Cover photo"
+          purpose={`cover:${isbnToPhotograph}`}
           onPhoto={(uri) => fillFromCover.run(isbnToPhotograph, uri)}
           onClose={() => setIsbnToPhotograph(undefined)}
         >
