@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import type { ReactNode } from 'react';
 import { Button } from '../../../ui/button.tsx';
 import { Row, useIsLargeText } from '../../../ui/layout.tsx';
@@ -15,7 +14,6 @@ export function BookFooter({ detail }: { detail: BookDetail }): ReactNode {
       <Button
         grow={!isLargeText}
         label={readLabel(detail)}
-        icon={BookOpenIcon}
         onPress={() => router.navigate({ pathname: '/check-in', params })}
       />
       <Button kind="secondary" label="New excerpt" onPress={() => router.navigate({ pathname: '/excerpt', params })} />

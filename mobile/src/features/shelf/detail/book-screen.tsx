@@ -10,7 +10,7 @@ import { Column } from '../../../ui/layout.tsx';
 import { ReadingRow } from '../../../ui/reading-row.tsx';
 import { LIST_PROPS, Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { SPACE } from '../../../ui/theme.ts';
+import { SPACE, useColors } from '../../../ui/theme.ts';
 import { BookGone } from '../book-gone.tsx';
 import { readBookDetail, type BookDetail } from '../data/book-detail.ts';
 import { BookActions } from './book-actions.tsx';
@@ -47,7 +47,7 @@ function BookPage({ memberId, detail }: { memberId: string; detail: BookDetail }
       <OtherShelves {...detail} />
       {detail.checkInCount === 0 && (
         <Text tone="muted" centered style={styles.hint}>
-          No check-ins yet. Each time you read this book, it will show here.
+          Read this book, and its check-ins will gather here.
         </Text>
       )}
     </Column>
@@ -68,6 +68,8 @@ function BookPage({ memberId, detail }: { memberId: string; detail: BookDetail }
 }
 
 function PageRow({ row, memberId }: { row: BookRow; memberId: string }): ReactNode {
+  const colors = useColors();
+
   switch (row.kind) {
     case 'heading':
       return (
@@ -84,7 +86,11 @@ function PageRow({ row, memberId }: { row: BookRow; memberId: string }): ReactNo
     case 'more':
       return <Button kind="quiet" label={row.label} onPress={row.onPress} />;
     case 'reading':
-      return <ReadingRow reading={row.reading} memberId={memberId} showsThoughts hidesBook />;
+      return (
+        <View style={[styles.reading, { borderColor: colors.sunken }]}>
+          <ReadingRow reading={row.reading} memberId={memberId} showsThoughts hidesBook />
+        </View>
+      );
   }
 }
 
@@ -92,5 +98,6 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACE.sm },
   hint: { padding: SPACE.lg },
   heading: { paddingTop: SPACE.gutter, paddingBottom: SPACE.sm },
+  reading: { paddingVertical: SPACE.xs, borderTopWidth: 1 },
   excerpt: { paddingBottom: SPACE.sm },
 });

@@ -81,7 +81,7 @@ describe('deleting', () => {
     const phone = await openBook([aCheckIn({ book })]);
 
     await tap('Delete');
-    await phone.dialogs.answer('Delete book, keep history');
+    await phone.dialogs.answer('Delete the book only');
 
     expect(await screen.findByRole('button', { name: /^Unknown book, 20 min/ })).toBeOnTheScreen();
   });
@@ -90,7 +90,7 @@ describe('deleting', () => {
     const phone = await openBook([aCheckIn({ book, minutes: 320 })]);
 
     await tap('Delete');
-    await phone.dialogs.answer('Delete history too (5 h 20 min)');
+    await phone.dialogs.answer('Delete all (5 h 20 min)');
 
     expect(await screen.findByText('Seed')).toBeOnTheScreen();
   });

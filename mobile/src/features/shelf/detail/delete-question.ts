@@ -16,15 +16,15 @@ export function deleteQuestion(bookTitle: string, memberName: string, totals: Bo
 
   return {
     title,
-    message: `${memberName}’s history has ${joinWithAnd(history)} of it, which can stay as “${UNKNOWN_BOOK}”. Nothing changes for anyone else.`,
+    message: `${memberName}’s history has ${joinWithAnd(history)} of it, which can go too or stay as “${UNKNOWN_BOOK}”. Nothing changes for anyone else.`,
     // Android makes the last choice its main button.
     choices: [
       {
         value: 'delete',
-        label: totalMin > 0 ? `Delete history too (${formatMinutes(totalMin)})` : 'Delete history too',
+        label: totalMin > 0 ? `Delete all (${formatMinutes(totalMin)})` : 'Delete all',
         destructive: true,
       },
-      { value: 'keep', label: 'Delete book, keep history' },
+      { value: 'keep', label: 'Delete the book only' },
     ],
   };
 }

@@ -7,6 +7,7 @@ import { Field, useFormField } from '../../../ui/form/field.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { IsbnField } from '../../../ui/form/isbn-field.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
+import { Notice } from '../../../ui/notice.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { BookGone } from '../book-gone.tsx';
 import { STATUS_CHOICES } from '../status-choices.ts';
@@ -30,6 +31,9 @@ export function BookFormScreen(): ReactNode {
     <FormScreen title={title} {...opened.form}>
       {params.cameraDenied === '1' && <CameraDeniedNotice />}
       <CoverField bookId={params.id} />
+      {lines.length > 1 && (
+        <Notice>This is what the cover says. If a guess is wrong, tap the right line under it.</Notice>
+      )}
       <CoverLineField name="title" label="Title" next="author" lines={lines} autoFocus={startsWithTyping} />
       <CoverLineField name="author" label="Author" next="publisher" lines={lines} />
       <CoverLineField name="publisher" label="Publisher" next="totalPages" lines={lines} />

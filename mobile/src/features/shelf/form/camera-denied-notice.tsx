@@ -22,7 +22,7 @@ export function CameraDeniedNotice(): ReactNode {
   }
   return (
     <Notice tone="warning" action={{ label: 'Open Settings', onPress: openSettings.run }}>
-      Scanning needs the camera, and this app may not use it. Allow it in Settings, or type the book in below.
+      Scanning needs the camera, which is switched off for this app. Allow it in Settings, or type the book in below.
     </Notice>
   );
 }

@@ -47,7 +47,7 @@ export function CoverField({ bookId = 'new' }: { bookId: string | undefined }): 
         <Button kind="quiet" label="Take a photo" icon={CameraIcon} onPress={() => setIsCameraOpen(true)} />
         <Button kind="quiet" label="Pick a photo" icon={ImageIcon} onPress={openLibrary} />
         {(newCoverUri ?? coverImageKey) && (
-          <Button kind="danger" label="No photo" icon={TrashIcon} onPress={() => replaceWith(null)} />
+          <Button kind="danger" label="Remove it" icon={TrashIcon} onPress={() => replaceWith(null)} />
         )}
       </Column>
       {isCameraOpen && (
