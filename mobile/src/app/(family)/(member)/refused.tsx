@@ -1,0 +1,1 @@
+export { RefusalsScreen as default } from '../../../features/me/refusals/refusals-screen.tsx';
