@@ -26,8 +26,13 @@ export async function type(label: Name, text: string) {
 }
 
 export async function toggle(name: Name) {
-  const control = await screen.findByRole('switch', { name });
-  await fireEvent(control, 'valueChange', !control.props.value);
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', !isSwitchedOn(name));
+}
+
+/** Testing Library knows only iOS's switch, so on Android neither its role query nor `toBeChecked` works. */
+export function isSwitchedOn(name: Name): boolean {
+  const { value, on } = screen.getByLabelText(name).props;
+  return value ?? on;
 }
 
 /** Opens a date or time button's picker and picks "19:25", "2027-03-02" or "2027-03-02T19:25". */
