@@ -13,7 +13,7 @@ function packagesLoadedBy(patterns: string[]) {
 
   for (const file of files) {
     const source = readFileSync(file, 'utf8').replace(/^import type [^;]*;/gm, '');
-    for (const { fileName } of ts.preProcessFile(source).importedFiles) {
+    for (const { fileName } of ts.preProcessFile(source, true, true).importedFiles) {
       if (fileName.startsWith('.')) files.add(resolve(dirname(file), fileName));
       else if (fileName.startsWith('@journal/')) files.add(createRequire(file).resolve(fileName));
       else packages.add(fileName);
