@@ -3,11 +3,11 @@ import { searchKey } from '@journal/domain/search-key';
 import { compact, uniq } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import { findDocuments } from './documents.ts';
-import { listShelf, type BookSummary } from './shelf.ts';
+import { listShelf, type ShelfBook } from './shelf.ts';
 import type { Database } from './tables.ts';
 
 /** `book` is null when the excerpt names none, or one that is not on the member's shelf. */
-export type ExcerptEntry = { excerpt: Excerpt; book: BookSummary | null };
+export type ExcerptEntry = { excerpt: Excerpt; book: ShelfBook | null };
 
 type ExcerptFilter = { id?: string; bookId?: string; search?: string; limit?: number };
 
