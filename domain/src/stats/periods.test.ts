@@ -26,3 +26,9 @@ test('an average leaves out the days before the first check-in and those still t
 
   expect(averageMinutes(totals, { from: '2027-03-02', to: '2027-03-04' })).toBe(10);
 });
+
+test('an average counts a day that is still “tomorrow” after a flight west', () => {
+  const totals = totalsBy(daysIn(WEEK), [{ day: '2027-03-03', minutes: 30, checkInCount: 1 }]);
+
+  expect(averageMinutes(totals, { from: '2027-03-02', to: '2027-03-02' })).toBe(15);
+});

@@ -52,8 +52,8 @@ export function sumOf(parts: readonly Totals[]): Totals {
   };
 }
 
-/** Over the periods that touch `history`: those before the first check-in, or still to come, were not missed. */
+/** An empty period outside `history`, before the first check-in or still to come, was not missed and is left out. */
 export function averageMinutes(periods: readonly PeriodTotals[], history: Period): number {
-  const counted = periods.filter(({ from, to }) => to >= history.from && from <= history.to);
+  const counted = periods.filter(({ from, to, minutes }) => minutes > 0 || (to >= history.from && from <= history.to));
   return counted.length === 0 ? 0 : Math.round(sumOf(counted).minutes / counted.length);
 }
