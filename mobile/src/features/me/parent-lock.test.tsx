@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { goTo, openTab, tap, toggle } from '../../../test/actions.ts';
+import { goTo, isSwitchedOn, openTab, tap, toggle } from '../../../test/actions.ts';
 import { mia } from '../../../test/journal.ts';
 import { openApp } from '../../../test/render-app.tsx';
 import { IS_PARENT_LOCK_ON } from '../../journal/parent-lock.ts';
@@ -15,8 +15,6 @@ async function openMe() {
   await openTab('Me');
   await screen.findByText('Members');
 }
-
-const lockSwitch = () => screen.getByRole('switch', { name: 'Parent lock' });
 
 describe('with the parent lock on', () => {
   test.each([
@@ -108,7 +106,7 @@ describe('turning the parent lock on', () => {
     await openMe();
 
     await toggle('Parent lock');
-    await waitFor(() => expect(lockSwitch()).toBeChecked());
+    await waitFor(() => expect(isSwitchedOn('Parent lock')).toBe(true));
     phone.parentLock.willAnswer('refused');
     await openTab('Home');
     await openTab('Me');
@@ -124,6 +122,6 @@ describe('turning the parent lock on', () => {
     await toggle('Parent lock');
 
     expect(await screen.findByText(/give this phone a passcode/)).toBeOnTheScreen();
-    expect(lockSwitch()).not.toBeChecked();
+    expect(isSwitchedOn('Parent lock')).toBe(false);
   });
 });

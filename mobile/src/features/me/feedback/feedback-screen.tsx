@@ -20,6 +20,7 @@ import { useMoment } from '../use-moment.ts';
 import { listFeedback, saveFeedback, type FeedbackWithState } from './feedback.ts';
 
 const TITLE = 'Feedback';
+const STATES = { queued: 'Queued', refused: 'Refused', sent: 'Sent' };
 const formSchema = z.object({ text: typedText(feedbackSchema.shape.text) });
 
 export function FeedbackScreen(): ReactNode {
@@ -79,7 +80,7 @@ function FeedbackCard({ feedback }: { feedback: FeedbackWithState }): ReactNode 
         <Text variant="caption" tone="muted">
           {moment(feedback.sentAt)}
         </Text>
-        {feedback.state === 'queued' ? <Pill tone="accent">Queued</Pill> : <Pill tone="muted">Sent</Pill>}
+        <Pill tone={feedback.state === 'sent' ? 'muted' : 'accent'}>{STATES[feedback.state]}</Pill>
       </Spread>
       <Text>{feedback.text}</Text>
       {feedback.state === 'queued' && (

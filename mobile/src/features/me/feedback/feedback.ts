@@ -4,7 +4,7 @@ import { listDocuments } from '../../../store/documents.ts';
 import type { Database } from '../../../store/tables.ts';
 import type { Writer } from '../../../store/writer.ts';
 
-export type FeedbackWithState = Feedback & { state: 'queued' | 'sent' };
+export type FeedbackWithState = Feedback & { state: 'queued' | 'refused' | 'sent' };
 
 /** Sync takes it to the server, which mails it to the operator once. */
 export function saveFeedback(writer: Writer, text: string, appVersion: string): Promise<void> {
@@ -15,8 +15,8 @@ export function saveFeedback(writer: Writer, text: string, appVersion: string): 
 export async function listFeedback(db: Database): Promise<FeedbackWithState[]> {
   const all = orderBy(await listDocuments(db, 'feedback'), ['sentAt'], ['desc']);
   const ids = all.map(({ id }) => id);
-  const inOutbox = await db.selectFrom('outbox').select('id').where('id', 'in', ids).execute();
+  const inOutbox = await db.selectFrom('outbox').select(['id', 'refusal']).where('id', 'in', ids).execute();
 
-  const queuedIds = new Set(inOutbox.map(({ id }) => id));
-  return all.map((feedback) => ({ ...feedback, state: queuedIds.has(feedback.id) ? 'queued' : 'sent' }));
+  const unsent = new Map(inOutbox.map(({ id, refusal }) => [id, refusal === null ? 'queued' : 'refused'] as const));
+  return all.map((feedback) => ({ ...feedback, state: unsent.get(feedback.id) ?? 'sent' }));
 }
