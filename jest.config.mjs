@@ -28,6 +28,8 @@ function phone(platform, { watchPlugins, passWithNoTests, ...preset }) {
     id: `journal-${platform}`,
     roots: ['<rootDir>/mobile', '<rootDir>/domain', '<rootDir>/e2e'],
     resolver: 'react-native-reanimated/jest/resolver',
+    // Reading a global is slow inside Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Boolean', 'Error', 'Math', 'Object', 'Reflect', 'Symbol'],
     testEnvironment: '<rootDir>/mobile/test/jest/environment.cjs',
     transform: { ...assetTransforms, '\\.(m?js|jsx|tsx?)$': ['<rootDir>/mobile/test/jest/transformer.cjs', babel[1]] },
     transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`],

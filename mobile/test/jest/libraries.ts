@@ -16,3 +16,6 @@ jest.mock('lottie-react-native', () => 'LottieView');
 
 // budoux brings a whole DOM library for splitting HTML. The app splits only plain text.
 jest.mock('linkedom', () => ({}));
+
+// The preset makes this a jest.fn(), which would record every one of React's many thousands of calls.
+performance.now = Date.now;
