@@ -22,6 +22,10 @@
       textarea {
         outline: none;
       }
+      /* A phone's multi-line field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
 
       @media (width > 430px) {
         html {

@@ -1,7 +1,11 @@
-export type SampleBook = { title: string; author: string; totalPages: number; tags: string[] };
+import { SAMPLE_BOOKS } from '../server-stand-ins/sample-books.ts';
 
+export type SampleBook = { title: string; author: string; totalPages: number; tags: string[]; isbn?: string };
+
+/** A book that the stand-in catalogue knows gets its ISBN, so that scanning it finds the family's copy. */
 export function book(title: string, author: string, totalPages: number, ...tags: string[]): SampleBook {
-  return { title, author, totalPages, tags };
+  const isbn = SAMPLE_BOOKS.find((listed) => listed.title === title)?.isbn;
+  return { title, author, totalPages, tags, isbn };
 }
 
 export const FAVOURITE = book('The Gruffalo', 'Julia Donaldson', 32, 'Animals', 'Rhyme');
