@@ -33,6 +33,6 @@ export async function buildDevApp(
   });
 
   // The preview comes from Metro's port, which a browser takes for another origin. A phone knows no origins.
-  await app.register(fastifyCors, { origin: true, methods: '*', exposedHeaders: '*', maxAge: 3_600 });
+  await app.register(fastifyCors, { origin: true, methods: '*', maxAge: 3_600 });
   return app;
 }

@@ -13,7 +13,7 @@ export const test = base.extend<{ openPhone: OpenPhone; phone: Page }>({
 
     await runTest(async (options) => {
       const context = await browser.newContext(options);
-      context.on('weberror', (error) => faults.push(`Threw ${error.error().stack}`));
+      context.on('weberror', (error) => faults.push(`Threw ${error.error().message}\n${error.error().stack}`));
       context.on('console', (message) => {
         if (message.type() === 'error' && !isFailedRequest(message.text())) faults.push(`Logged ${message.text()}`);
       });
