@@ -47,9 +47,10 @@ const config: ExpoConfig = {
   },
 
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-iap',
-    'expo-localization',
+    // The app is in English. Mirrored on an Arabic or Hebrew phone, a chart's labels would stand under the wrong bars.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
     ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
