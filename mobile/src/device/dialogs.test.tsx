@@ -32,3 +32,21 @@ test('Android’s back button cancels', async () => {
 
   expect(await answer).toBeUndefined();
 });
+
+function defaultAmong(...choices) {
+  const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => {});
+  void deviceDialogs.ask({ title: 'Delete?', choices });
+
+  const [, , buttons] = alert.mock.lastCall;
+  return buttons.find(({ isPreferred }) => isPreferred)?.text;
+}
+
+const deleteAll = { value: 'delete', label: 'Delete all', destructive: true };
+
+test('the last choice is the default', () => {
+  expect(defaultAmong(deleteAll, { value: 'keep', label: 'Keep the history' })).toBe('Keep the history');
+});
+
+test('a destructive choice is never the default', () => {
+  expect(defaultAmong(deleteAll)).toBeUndefined();
+});

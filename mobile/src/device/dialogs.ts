@@ -5,9 +5,10 @@ export const deviceDialogs: Dialogs = {
   ask: ({ title, message, choices, cancelLabel = 'Cancel' }) =>
     new Promise((resolve) => {
       const cancel = (): void => resolve(undefined);
-      const choiceButtons = choices.map(({ value, label, destructive }): AlertButton => ({
+      const choiceButtons = choices.map(({ value, label, destructive }, index): AlertButton => ({
         text: label,
         style: destructive ? 'destructive' : 'default',
+        isPreferred: index === choices.length - 1 && !destructive,
         onPress: () => resolve(value),
       }));
 

@@ -3,7 +3,10 @@ import type { WallTime } from '@journal/domain/days';
 export type Question<Value extends string> = {
   title: string;
   message?: string;
-  /** One or two. With Cancel, that is all that Android's alert has room for. */
+  /**
+   * One or two. With Cancel, that is all that Android's alert has room for. The last is the main button, which iOS
+   * also makes the default unless it is destructive.
+   */
   choices: readonly { value: Value; label: string; destructive?: boolean }[];
   /** "Cancel" unless given. */
   cancelLabel?: string;

@@ -17,7 +17,7 @@ export function deleteQuestion(bookTitle: string, memberName: string, totals: Bo
   return {
     title,
     message: `${memberName}’s history has ${joinWithAnd(history)} of it, which can go too or stay as “${UNKNOWN_BOOK}”. Nothing changes for anyone else.`,
-    // Android makes the last choice its main button.
+    // Keeping the history comes last, which makes it the default.
     choices: [
       {
         value: 'delete',
