@@ -1,4 +1,4 @@
-import { captureSize } from './capture-size.ts';
+import { captureSize, isTooTallToSnapshot } from './capture-size.ts';
 
 const CARD = { width: 320, height: 400 };
 
@@ -12,4 +12,12 @@ test('an iPhone with three pixels a point is asked for a third', () => {
 
 test('a width that does not divide comes out wider, never narrower', () => {
   expect(captureSize(CARD, 1_000, 3).width * 3).toBe(1_002);
+});
+
+test('an ordinary card fits in a snapshot', () => {
+  expect(isTooTallToSnapshot({ width: 360, height: 450 }, 3)).toBe(false);
+});
+
+test('a long excerpt’s card is too tall for a snapshot', () => {
+  expect(isTooTallToSnapshot({ width: 360, height: 3_000 }, 3)).toBe(true);
 });
