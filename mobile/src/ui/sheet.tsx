@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { useNavigation } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from './button.tsx';
 import { Column, Row } from './layout.tsx';
 import { Screen, type ScreenProps } from './screen.tsx';
 import { Text } from './text.tsx';
 import { SPACE, useColors } from './theme.ts';
+import { SheetToastLayer } from './toast/toast-layers.tsx';
 
 type Props = Pick<ScreenProps, 'top' | 'footer' | 'body' | 'children'> & {
   title: string;
@@ -16,6 +18,11 @@ type Props = Pick<ScreenProps, 'top' | 'footer' | 'body' | 'children'> & {
 /** A native sheet for choosing something without leaving a form. It is open for as long as it is mounted. */
 export function Sheet({ title, closeLabel = 'Done', onClose, top, ...screen }: Props): ReactNode {
   const colors = useColors();
+  const navigation = useNavigation();
+
+  useEffect(() => Keyboard.dismiss(), []);
+  // A reminder can open another screen. Android would leave the sheet over it, and iOS would close it and not tell us.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   const header = (
     <>
@@ -42,6 +49,7 @@ export function Sheet({ title, closeLabel = 'Done', onClose, top, ...screen }: P
       {/* A sheet has insets of its own. */}
       <SafeAreaProvider>
         <Screen top={header} {...screen} />
+        <SheetToastLayer />
       </SafeAreaProvider>
     </Modal>
   );

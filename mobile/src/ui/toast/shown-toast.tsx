@@ -1,8 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 import Toast from 'react-native-toast-message';
 import { SPACE } from '../theme.ts';
 import { useAnnouncement } from '../use-announcement.ts';
@@ -10,6 +8,7 @@ import { ToastCard, type ToastMessage } from './toast-card.tsx';
 
 const SHOWN_MS = { toReadAndAct: 8_000, toGlance: 3_500, inTurn: 2_500, toMakeWay: 1_000 };
 const LEAVING_MS = 160;
+const HEADER_HEIGHT = 64;
 
 const SLIDING = { enter: { type: 'spring', friction: 8 }, exit: { type: 'timing', duration: LEAVING_MS } } as const;
 const STILL = { type: 'timing', duration: 0 } as const;
@@ -32,20 +31,19 @@ export function ShownToast({ toast, isNextWaiting, onGone }: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [waitMs]);
 
-  const host = (
+  // A tap does not send a toast with an action away, so it keeps clear of the header and its Back button.
+  const topOffset = insets.top + SPACE.sm + (toast.action ? HEADER_HEIGHT : 0);
+
+  return (
     <Toast
       type="card"
       config={{ card: () => <ToastCard toast={toast} isLeaving={isLeaving} onDismiss={() => Toast.hide()} /> }}
-      topOffset={insets.top + SPACE.sm}
+      topOffset={topOffset}
       animationConfig={isMotionReduced ? STILL : SLIDING}
       autoHide={false}
       onHide={() => setIsLeaving(true)}
     />
   );
-
-  // On iOS a modal screen covers the root view, and would cover the toast with it.
-  if (Platform.OS !== 'ios') return host;
-  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{host}</FullWindowOverlay>;
 }
 
 function shownMsOf(toast: ToastMessage, isNextWaiting: boolean): number {

@@ -17,7 +17,7 @@ export type ToastMessage = {
 
 type Props = { toast: ToastMessage; isLeaving: boolean; onDismiss: () => void };
 
-/** It covers the screen's header, so a tap sends it away, unless that tap may have been meant for its action. */
+/** A tap sends it away, unless that tap may have been meant for its action. */
 export function ToastCard({ toast, isLeaving, onDismiss }: Props): ReactNode {
   const { title, message, art, tone, action } = toast;
   const colors = useColors();

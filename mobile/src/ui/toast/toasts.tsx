@@ -1,6 +1,7 @@
 import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
 import { ShownToast } from './shown-toast.tsx';
 import type { ToastMessage } from './toast-card.tsx';
+import { AppToastLayer } from './toast-layers.tsx';
 
 type QueuedToast = ToastMessage & { key: number };
 
@@ -26,17 +27,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     );
   }, []);
 
+  const shown = current && (
+    <ShownToast
+      key={current.key}
+      toast={current}
+      isNextWaiting={queue.length > 1}
+      onGone={() => setQueue((waiting) => waiting.filter((toast) => toast !== current))}
+    />
+  );
+
   return (
     <ToastContext value={show}>
-      {children}
-      {current && (
-        <ShownToast
-          key={current.key}
-          toast={current}
-          isNextWaiting={queue.length > 1}
-          onGone={() => setQueue((waiting) => waiting.filter((toast) => toast !== current))}
-        />
-      )}
+      <AppToastLayer toast={shown}>{children}</AppToastLayer>
     </ToastContext>
   );
 }

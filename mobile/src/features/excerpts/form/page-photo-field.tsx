@@ -2,7 +2,7 @@ import type { Icon } from 'phosphor-react-native';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, Keyboard, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { NO_TEXT_FOUND } from '../../../journal/recognition.ts';
 import { CameraSheet } from '../../../ui/camera/camera-sheet.tsx';
 import { ScriptSwitch } from '../../../ui/camera/script-switch.tsx';
@@ -27,11 +27,6 @@ export function PagePhotoField(): ReactNode {
   const openLibrary = usePhotoLibrary('excerpt', readPhoto);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
-  function openCamera(): void {
-    Keyboard.dismiss();
-    setIsCameraOpen(true);
-  }
-
   return (
     <Column gap="md">
       {isReading ? (
@@ -39,7 +34,7 @@ export function PagePhotoField(): ReactNode {
       ) : (
         <Row stacks gap="sm" style={styles.sources}>
           {photoKey && <PageThumbnail photoKey={photoKey} onChange={setValue} />}
-          <Source label="Scan a page" icon={CameraIcon} onPress={openCamera} />
+          <Source label="Scan a page" icon={CameraIcon} onPress={() => setIsCameraOpen(true)} />
           <Source label="Pick a photo" icon={ImagesIcon} onPress={openLibrary} />
         </Row>
       )}

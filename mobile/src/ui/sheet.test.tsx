@@ -1,0 +1,32 @@
+import { screen, within } from '@testing-library/react-native';
+import { goTo, tap } from '../../test/actions.ts';
+import { mia } from '../../test/journal.ts';
+import { openApp } from '../../test/render-app.tsx';
+
+async function openCameraSheet() {
+  const phone = await openApp({ journal: [mia] });
+  await goTo('/excerpt');
+  await tap('Scan a page');
+  await screen.findByRole('button', { name: 'Take photo' });
+  return phone;
+}
+
+const openSheets = () => screen.container.queryAll(({ type }) => type === 'Modal');
+
+test('a toast shows on the sheet that is open', async () => {
+  const phone = await openCameraSheet();
+  jest.spyOn(phone.photoPicker, 'pick').mockRejectedValue(new Error('The picker did not open.'));
+
+  await tap('Choose from library');
+
+  expect(await within(openSheets()[0]).findByRole('alert')).toHaveTextContent(/That didn’t work/);
+});
+
+test('a sheet closes when a reminder opens the check-in editor', async () => {
+  const phone = await openCameraSheet();
+
+  phone.reminders.tap(mia.id);
+  await screen.findByRole('button', { name: 'Use the timer' });
+
+  expect(openSheets()).toHaveLength(0);
+});
