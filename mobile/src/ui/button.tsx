@@ -79,7 +79,8 @@ const styles = StyleSheet.create({
   },
   tall: { minHeight: 56 },
   large: { minHeight: TOUCH.child },
-  grow: { flex: 1 },
+  // Not `flex: 1`: once large text stacks the row, a phone would hold the button to its least height and cut its label.
+  grow: { width: '100%', flexShrink: 1 },
   outlined: { borderWidth: 1.5 },
   label: { flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },

@@ -1,6 +1,6 @@
 import type { Icon } from 'phosphor-react-native';
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { ListRow } from './list-row.tsx';
 import { LIGHT } from './palette.ts';
 import { useColors } from './theme.ts';
@@ -18,8 +18,14 @@ export function SwitchRow({ value, onChange, ...row }: Props): ReactNode {
       onValueChange={onChange}
       trackColor={{ false: colors.outline, true: colors.primary }}
       thumbColor={LIGHT.surface}
+      style={styles.control}
     />
   );
 
   return <ListRow {...row} trailing={control} />;
 }
+
+const styles = StyleSheet.create({
+  // On iOS a switch puts itself at the top of its row.
+  control: { alignSelf: 'center' },
+});

@@ -9,7 +9,7 @@ import { useActiveMember } from '../../journal/members.ts';
 import type { ShelfBook } from '../../store/shelf.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { Row, useIsLargeText } from '../../ui/layout.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { ScannedBooksNotice } from '../../ui/scanned-books-notice.tsx';
 import { LIST_PROPS } from '../../ui/screen.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
@@ -89,13 +89,12 @@ function BookCount({ count }: { count: number }): ReactNode {
 
 function AddButtons(): ReactNode {
   const router = useRouter();
-  const grow = !useIsLargeText();
 
   return (
     <Row stacks gap="sm">
-      <Button grow={grow} label="Scan" icon={CameraIcon} onPress={() => router.navigate('/scan')} />
+      <Button grow label="Scan" icon={CameraIcon} onPress={() => router.navigate('/scan')} />
       <Button
-        grow={grow}
+        grow
         kind="secondary"
         label="Manual"
         icon={PencilSimpleIcon}

@@ -1,21 +1,16 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '../../../ui/button.tsx';
-import { Row, useIsLargeText } from '../../../ui/layout.tsx';
+import { Row } from '../../../ui/layout.tsx';
 import type { BookDetail } from '../data/book-detail.ts';
 
 export function BookFooter({ detail }: { detail: BookDetail }): ReactNode {
   const router = useRouter();
-  const isLargeText = useIsLargeText();
   const params = { bookId: detail.book.id };
 
   return (
     <Row stacks gap="sm">
-      <Button
-        grow={!isLargeText}
-        label={readLabel(detail)}
-        onPress={() => router.navigate({ pathname: '/check-in', params })}
-      />
+      <Button grow label={readLabel(detail)} onPress={() => router.navigate({ pathname: '/check-in', params })} />
       <Button kind="secondary" label="New excerpt" onPress={() => router.navigate({ pathname: '/excerpt', params })} />
     </Row>
   );
