@@ -10,6 +10,10 @@ export function readerIdsOf(checkIn: Fields): string[] {
     .map((name) => name.slice(PREFIX.length));
 }
 
+export function hasLostAReader(checkIn: Fields): boolean {
+  return Object.keys(checkIn).some((name) => name.startsWith(PREFIX) && checkIn[name] === false);
+}
+
 export function addingReaders(memberIds: readonly string[]): ReaderFields {
   return Object.fromEntries(memberIds.map((memberId) => [PREFIX + memberId, true]));
 }
