@@ -1,6 +1,7 @@
 import type { Icon } from 'phosphor-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { EQUAL_SHARE, useIsLargeText } from './layout.tsx';
 import { Text, type Tone } from './text.tsx';
 import { RADIUS, SPACE, TOUCH, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -18,6 +19,7 @@ type ButtonProps = {
   label: string;
   onPress: () => void;
   kind?: keyof typeof TONES;
+  /** Left out with large text, which needs its room. */
   icon?: Icon;
   /** For what a child presses. */
   large?: boolean;
@@ -29,6 +31,7 @@ type ButtonProps = {
 
 export function Button({ label, kind = 'primary', icon: Glyph, large, grow, busy, ...props }: ButtonProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const tone = TONES[kind];
 
   return (
@@ -43,11 +46,11 @@ export function Button({ label, kind = 'primary', icon: Glyph, large, grow, busy
         kind === 'destructive' && [styles.tall, { backgroundColor: colors.danger }],
         kind === 'secondary' && [styles.tall, styles.outlined, { borderColor: colors.primary }],
         large && styles.large,
-        grow && styles.grow,
+        grow && EQUAL_SHARE,
       ]}
     >
       {busy && <ActivityIndicator color={colors[tone]} />}
-      {Glyph && !busy && <Glyph size={22} color={colors[tone]} weight="bold" />}
+      {Glyph && !busy && !isLargeText && <Glyph size={22} color={colors[tone]} weight="bold" />}
       <Text variant="strong" tone={tone} centered style={styles.label}>
         {label}
       </Text>
@@ -79,8 +82,6 @@ const styles = StyleSheet.create({
   },
   tall: { minHeight: 56 },
   large: { minHeight: TOUCH.child },
-  // Not `flex: 1`: once large text stacks the row, a phone would hold the button to its least height and cut its label.
-  grow: { width: '100%', flexShrink: 1 },
   outlined: { borderWidth: 1.5 },
   label: { flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../services.ts';
-import { Row } from './layout.tsx';
+import { Row, useIsLargeText } from './layout.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, SPACE, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -16,6 +16,7 @@ type Props<Value> = {
 export function ChipTrack<Value extends string | number>({ choices, chosen, onChoose }: Props<Value>): ReactNode {
   const colors = useColors();
   const { haptics } = useServices();
+  const paddingHorizontal = useIsLargeText() ? SPACE.md : SPACE.xs;
 
   return (
     <Row wrap role="radiogroup" style={[styles.track, { backgroundColor: colors.sunken }]}>
@@ -29,7 +30,7 @@ export function ChipTrack<Value extends string | number>({ choices, chosen, onCh
             haptics.selected();
             onChoose(value);
           }}
-          style={[styles.chip, value === chosen && { backgroundColor: colors.primary }]}
+          style={[styles.chip, { paddingHorizontal }, value === chosen && { backgroundColor: colors.primary }]}
         >
           <Text variant="label" tone={value === chosen ? 'onPrimary' : 'text'} centered>
             {label}
@@ -42,5 +43,5 @@ export function ChipTrack<Value extends string | number>({ choices, chosen, onCh
 
 const styles = StyleSheet.create({
   track: { borderRadius: RADIUS.card },
-  chip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.card },
+  chip: { flexGrow: 1, justifyContent: 'center', borderRadius: RADIUS.card },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import type { DateTimePickerProps } from '../ports/controls.ts';
 import { useServices } from '../services.ts';
+import { EQUAL_SHARE } from './layout.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, SPACE, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -56,7 +57,7 @@ export function DateTimeButton({ title, mode, value, onPick, invalid }: Props): 
 
 const styles = StyleSheet.create({
   box: {
-    flex: 1,
+    ...EQUAL_SHARE,
     alignSelf: 'stretch',
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,

@@ -9,6 +9,9 @@ type Props = ViewProps & {
   centered?: boolean;
 };
 
+/** An equal share of a Row that stacks. With `flex: 1`, Yoga would share out the stack's height too, or give it none. */
+export const EQUAL_SHARE = { width: '100%', flexShrink: 1 } as const;
+
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale > 1.4;
 }

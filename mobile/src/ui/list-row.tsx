@@ -20,11 +20,14 @@ type Props = {
   onPress?: () => void;
 };
 
+/** With large text, the words take the picture's room. */
 export function ListRow({ title, detail, icon: Glyph, leading, trailing, tone = 'text', onPress }: Props): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const picture = Glyph ? <Glyph size={24} color={tone === 'danger' ? colors.danger : colors.primary} /> : leading;
   const content = (
     <>
-      {Glyph ? <Glyph size={24} color={tone === 'danger' ? colors.danger : colors.primary} /> : leading}
+      {!isLargeText && picture}
       <Column grow>
         <Text variant="strong" tone={tone}>
           {title}

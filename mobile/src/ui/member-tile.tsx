@@ -1,11 +1,14 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../services.ts';
 import { Avatar } from './art/avatar.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, SPACE, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+
+/** At the usual text size. */
+const MOST_WIDTH = 104;
 
 type Props = {
   name: string;
@@ -20,6 +23,7 @@ type Props = {
 export function MemberTile({ name, avatarKey, role, selected, hidesName, onPress }: Props): ReactNode {
   const colors = useColors();
   const { haptics } = useServices();
+  const maxWidth = MOST_WIDTH * useWindowDimensions().fontScale;
 
   function choose(): void {
     haptics.selected();
@@ -27,7 +31,7 @@ export function MemberTile({ name, avatarKey, role, selected, hidesName, onPress
   }
 
   return (
-    <Touchable label={name} role={role} aria-checked={selected} onPress={choose} style={styles.tile}>
+    <Touchable label={name} role={role} aria-checked={selected} onPress={choose} style={[styles.tile, { maxWidth }]}>
       <View style={[styles.ring, { borderColor: selected ? colors.primary : 'transparent' }]}>
         <Avatar avatarKey={avatarKey} size={56} />
         {selected && <Tick />}
@@ -53,7 +57,7 @@ export function Tick(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', gap: SPACE.xs, maxWidth: 104, padding: 2, borderRadius: RADIUS.field },
+  tile: { alignItems: 'center', gap: SPACE.xs, padding: 2, borderRadius: RADIUS.field },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.pill },
   tick: { position: 'absolute', end: -2, bottom: -2, padding: 4, borderWidth: 2, borderRadius: RADIUS.pill },
 });

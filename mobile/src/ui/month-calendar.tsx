@@ -5,10 +5,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../journal/today.ts';
 import { useServices } from '../services.ts';
+import { GridText } from './grid-text.tsx';
 import { Column, Row } from './layout.tsx';
 import { formatMonthAndYear } from './period-words.ts';
 import { Stepper } from './stepper.tsx';
-import { Text } from './text.tsx';
 import { RADIUS, useColors } from './theme.ts';
 import { useFormat } from './use-format.ts';
 
@@ -37,9 +37,9 @@ export function MonthCalendar({ from, to, markOf }: Props): ReactNode {
       />
       <Row aria-hidden>
         {eachDay(firstCell, addDays(firstCell, 6)).map((day) => (
-          <Text key={day} variant="caption" tone="muted" centered style={styles.cell}>
+          <GridText key={day} variant="caption" tone="muted" centered style={styles.cell}>
             {format.weekday(day).charAt(0)}
-          </Text>
+          </GridText>
         ))}
       </Row>
       {chunk(eachDay(firstCell, lastCell), 7).map((week) => (
@@ -81,9 +81,9 @@ function DayDisc({ day, mark }: { day: Day; mark: DayMark }): ReactNode {
       aria-label={`${isToday ? 'Today' : format.shortDate(day)}, ${mark.spoken}`}
       style={[styles.disc, look]}
     >
-      <Text variant={isToday ? 'label' : 'caption'} tone={TONES[mark.look]} style={isToday && styles.today}>
+      <GridText variant={isToday ? 'label' : 'caption'} tone={TONES[mark.look]} style={isToday && styles.today}>
         {Number(day.slice(8))}
-      </Text>
+      </GridText>
     </View>
   );
 }

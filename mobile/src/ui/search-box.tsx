@@ -3,13 +3,14 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { IconButton } from './button.tsx';
-import { Row } from './layout.tsx';
+import { Row, useIsLargeText } from './layout.tsx';
 import { INPUT_TYPE, RADIUS, SPACE, TOUCH, useColors } from './theme.ts';
 
 type Props = { label: string; value: string; onChange: (text: string) => void };
 
 export function SearchBox({ label, value, onChange }: Props): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
 
   return (
     <Row gap="sm" style={[styles.box, { backgroundColor: colors.sunken }]}>
@@ -17,7 +18,7 @@ export function SearchBox({ label, value, onChange }: Props): ReactNode {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? 'Search' : label}
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from './button.tsx';
-import { Column, Row } from './layout.tsx';
+import { Column } from './layout.tsx';
+import { Spread } from './spread.tsx';
 import { Text } from './text.tsx';
 import { SPACE } from './theme.ts';
 
@@ -10,8 +11,8 @@ type Props = { title: string; action?: { label: string; onPress: () => void }; c
 export function Section({ title, action, children }: Props): ReactNode {
   return (
     <Column gap={action ? undefined : 'sm'}>
-      <Row>
-        <Text variant="subheading" role="heading" style={styles.title}>
+      <Spread>
+        <Text variant="subheading" role="heading">
           {title}
         </Text>
         {action && (
@@ -19,14 +20,13 @@ export function Section({ title, action, children }: Props): ReactNode {
             <Button kind="quiet" {...action} />
           </View>
         )}
-      </Row>
+      </Spread>
       {children}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
-  // The button's text, not its padding, lines up with the gutter.
-  action: { marginEnd: -SPACE.lg },
+  // The button's text, not its padding, lines up with the gutter, also when it has moved below the title.
+  action: { marginHorizontal: -SPACE.lg },
 });

@@ -9,6 +9,9 @@ import { Text } from './text.tsx';
 import { RADIUS, TOUCH } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
+/** Home is titled with a name, which may be long. */
+const LONGEST_LARGE_TITLE = 14;
+
 type Props = Omit<ScreenProps, 'inTabs'> & { title: string };
 
 /** A tab's screen: a large title, and the active member's face, which leads to the Profile Picker. */
@@ -19,7 +22,12 @@ export function TabScreen({ title, headerRight, top, ...props }: Props): ReactNo
   const header = (
     <>
       <Row gap="xs">
-        <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
+        <Text
+          variant={title.length > LONGEST_LARGE_TITLE ? 'subheading' : 'title'}
+          role="heading"
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </Text>
         {headerRight}

@@ -1,6 +1,6 @@
 import { levelAfter, progressToNextLevel } from '@journal/domain/levels';
 import { plural } from '@journal/domain/text';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Journey, JourneyStep } from '../../store/journey.ts';
 import { LevelArt } from '../../ui/art/level-art.tsx';
@@ -11,64 +11,69 @@ import { describeWayToNextLevel } from '../../ui/level-words.ts';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Spread } from '../../ui/spread.tsx';
 import { Text } from '../../ui/text.tsx';
-import { RADIUS, SPACE, useColors } from '../../ui/theme.ts';
+import { SPACE, useColors } from '../../ui/theme.ts';
 import { useFormat } from '../../ui/use-format.ts';
 
 const ART_SIZE = 72;
-const STEM_WIDTH = 4;
 
 /** The five levels on one stem, which is green as far as the reader has come. */
 export function LevelPath({ journey }: { journey: Journey }): ReactNode {
-  const colors = useColors();
+  const { steps, totalMin } = journey;
 
   return (
     <Card style={styles.card}>
-      {journey.steps.map((step, index) => (
-        <Fragment key={step.level.name}>
-          {index > 0 && (
-            <View style={[styles.stem, { backgroundColor: step.reachedOn ? colors.growth : colors.sunken }]} />
-          )}
-          <Step step={step} totalMin={journey.totalMin} />
-        </Fragment>
+      {steps.map((step, index) => (
+        <Row key={step.level.name} accessible gap="lg">
+          <Column centered style={styles.plant}>
+            <Stem leadsTo={index > 0 ? step : undefined} />
+            <View style={totalMin < step.level.fromMin && styles.ahead}>
+              <LevelArt level={step.level.name} size={ART_SIZE} />
+            </View>
+            <Stem leadsTo={steps[index + 1]} />
+          </Column>
+          <StepWords step={step} totalMin={totalMin} />
+        </Row>
       ))}
     </Card>
   );
 }
 
-function Step({ step, totalMin }: { step: JourneyStep; totalMin: number }): ReactNode {
+/** It stretches with the words beside it. Where it leads to no step, it only holds its place. */
+function Stem({ leadsTo }: { leadsTo: JourneyStep | undefined }): ReactNode {
+  const { growth, sunken } = useColors();
+
+  return <View style={[styles.stem, leadsTo && { backgroundColor: leadsTo.reachedOn ? growth : sunken }]} />;
+}
+
+function StepWords({ step, totalMin }: { step: JourneyStep; totalMin: number }): ReactNode {
   const { level } = step;
   const format = useFormat();
   const isReached = totalMin >= level.fromMin;
   const isNext = level.name === levelAfter(totalMin)?.name;
 
   return (
-    <Row accessible gap="lg">
-      <View style={!isReached && styles.ahead}>
-        <LevelArt level={level.name} size={ART_SIZE} />
-      </View>
-      <Column grow gap="xs">
-        <Column>
-          <Spread>
-            <Text variant="subheading" tone={isReached ? 'text' : 'muted'}>
-              {level.name}
-            </Text>
-            {level.fromMin > 0 && (
-              <Text variant="label" tone="muted">
-                {plural(level.fromMin / 60, 'hour')}
-              </Text>
-            )}
-          </Spread>
-          <Text variant="caption" tone="muted">
-            {isNext ? describeWayToNextLevel(totalMin) : describeDay(step, format)}
+    <Column grow gap="xs" style={styles.words}>
+      <Column>
+        <Spread>
+          <Text variant="subheading" tone={isReached ? 'text' : 'muted'}>
+            {level.name}
           </Text>
-        </Column>
-        {isNext && (
-          <Column aria-hidden>
-            <ProgressBar label={`Progress to ${level.name}`} progress={progressToNextLevel(totalMin)} />
-          </Column>
-        )}
+          {level.fromMin > 0 && (
+            <Text variant="label" tone="muted">
+              {plural(level.fromMin / 60, 'hour')}
+            </Text>
+          )}
+        </Spread>
+        <Text variant="caption" tone="muted">
+          {isNext ? describeWayToNextLevel(totalMin) : describeDay(step, format)}
+        </Text>
       </Column>
-    </Row>
+      {isNext && (
+        <Column aria-hidden>
+          <ProgressBar label={`Progress to ${level.name}`} progress={progressToNextLevel(totalMin)} />
+        </Column>
+      )}
+    </Column>
   );
 }
 
@@ -78,7 +83,9 @@ function describeDay({ level, reachedOn }: JourneyStep, format: Format): string 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: SPACE.md },
-  stem: { width: STEM_WIDTH, height: SPACE.md, marginStart: (ART_SIZE - STEM_WIDTH) / 2, borderRadius: RADIUS.pill },
+  card: { gap: 0, paddingVertical: SPACE.sm },
+  plant: { alignSelf: 'stretch' },
+  stem: { flexGrow: 1, width: 4, height: 6 },
+  words: { paddingVertical: SPACE.sm },
   ahead: { opacity: 0.45 },
 });

@@ -7,7 +7,7 @@ import { Text } from '../../ui/text.tsx';
 /** Says whose screen this is, since a parent opens each child's. */
 export function MemberHeading({ member, detail }: { member: Member; detail: string }): ReactNode {
   return (
-    <Row accessible gap="md">
+    <Row accessible stacks gap="md">
       <Avatar avatarKey={member.avatarKey} size={48} />
       <Column grow>
         <Text variant="heading">{member.name}</Text>

@@ -5,8 +5,8 @@ import { useToday } from '../../journal/today.ts';
 import { line, place, type Drawing } from '../../ui/art/drawing.ts';
 import { leaf, LEAF_OUTLINE } from '../../ui/art/drawings/garden.ts';
 import { Picture } from '../../ui/art/picture.tsx';
+import { GridText } from '../../ui/grid-text.tsx';
 import { Row } from '../../ui/layout.tsx';
-import { Text } from '../../ui/text.tsx';
 import { RADIUS, SPACE, useColors } from '../../ui/theme.ts';
 import { useFormat } from '../../ui/use-format.ts';
 
@@ -25,9 +25,9 @@ export function WeekOfLeaves({ week, readDays }: { week: Day[]; readDays: Day[] 
       {week.map((day) => (
         <View key={day} style={[styles.day, day === today && { backgroundColor: colors.sunken }]}>
           <Picture drawing={readDays.includes(day) ? GREEN_LEAF : EMPTY_LEAF} width={24} />
-          <Text variant={day === today ? 'label' : 'caption'} tone={day === today ? 'text' : 'muted'}>
+          <GridText variant={day === today ? 'label' : 'caption'} tone={day === today ? 'text' : 'muted'}>
             {format.weekday(day).charAt(0)}
-          </Text>
+          </GridText>
         </View>
       ))}
     </Row>

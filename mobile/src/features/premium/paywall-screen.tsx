@@ -31,15 +31,8 @@ function Subscribed({ lastDay }: { lastDay: Day }): ReactNode {
   const manageSubscription = useManageSubscription();
   useAnnouncement(SUBSCRIBED);
 
-  const footer = (
-    <>
-      <Button label="Done" onPress={() => router.back()} />
-      <Button kind="quiet" label="Manage subscription" onPress={manageSubscription} />
-    </>
-  );
-
   return (
-    <Screen title="" footer={footer}>
+    <Screen title="" footer={<Button label="Done" onPress={() => router.back()} />}>
       <EmptyState
         art="premium"
         title={SUBSCRIBED}
@@ -48,6 +41,7 @@ function Subscribed({ lastDay }: { lastDay: Day }): ReactNode {
       <Card>
         <Benefits />
       </Card>
+      <Button kind="quiet" label="Manage subscription" onPress={manageSubscription} />
     </Screen>
   );
 }

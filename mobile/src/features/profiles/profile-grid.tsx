@@ -8,7 +8,7 @@ import { useSetting } from '../../journal/queries.ts';
 import { ACTIVE_MEMBER_ID } from '../../store/members.ts';
 import { LAST_SYNCED_MS } from '../../store/replica-state.ts';
 import { Avatar } from '../../ui/art/avatar.tsx';
-import { Row } from '../../ui/layout.tsx';
+import { Row, useIsLargeText } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS, SPACE, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
@@ -52,8 +52,10 @@ export function ProfileGrid({ onPicked }: { onPicked?: () => void }): ReactNode 
 }
 
 function Tile({ name, onPress, children }: { name: string; onPress: () => void; children: ReactNode }): ReactNode {
+  const width = useIsLargeText() ? '100%' : '50%';
+
   return (
-    <Touchable label={name} onPress={onPress} style={styles.tile}>
+    <Touchable label={name} onPress={onPress} style={[styles.tile, { width }]}>
       {children}
       <Text variant="subheading" centered>
         {name}
@@ -65,7 +67,13 @@ function Tile({ name, onPress, children }: { name: string; onPress: () => void; 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg, paddingBottom: SPACE.xxl },
   grid: { alignItems: 'flex-start' },
-  tile: { width: '50%', alignItems: 'center', gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.card },
+  tile: {
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.card,
+  },
   plus: {
     width: FACE_SIZE,
     height: FACE_SIZE,

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { BookRead } from '../../store/books-read.ts';
 import { BookCover } from '../../ui/book-cover.tsx';
 import { formatMinutes } from '../../ui/format.ts';
+import { GridText } from '../../ui/grid-text.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Plank } from '../../ui/plank.tsx';
-import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { Page, PageWords, Topic } from './page.tsx';
 
@@ -41,9 +41,9 @@ function RunnersUp({ books }: { books: BookRead[] }): ReactNode {
       <Plank />
       <Row centered style={styles.times}>
         {books.map(({ id, minutes }) => (
-          <Text key={id} variant="caption" tone="muted" centered style={styles.place}>
+          <GridText key={id} variant="caption" tone="muted" centered style={styles.place}>
             {formatMinutes(minutes)}
-          </Text>
+          </GridText>
         ))}
       </Row>
     </View>

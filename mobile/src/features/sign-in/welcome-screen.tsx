@@ -24,10 +24,6 @@ export function WelcomeScreen(): ReactNode {
     <>
       <Button label="Start a family" onPress={startFamily.run} busy={startFamily.isRunning} />
       <Button kind="secondary" label="Join with a code" onPress={() => setIsJoining(true)} />
-      <Row centered wrap>
-        <Button kind="quiet" label="Sign out" onPress={signOut.run} />
-        <Button kind="quiet" label="Delete account" onPress={() => router.navigate('/delete-account')} />
-      </Row>
     </>
   );
 
@@ -38,6 +34,10 @@ export function WelcomeScreen(): ReactNode {
         title="Welcome"
         message="Start your family’s journal, or join the one that someone at home has already begun."
       />
+      <Row centered wrap>
+        <Button kind="quiet" label="Sign out" onPress={signOut.run} />
+        <Button kind="quiet" label="Delete account" onPress={() => router.navigate('/delete-account')} />
+      </Row>
     </Screen>
   );
 }

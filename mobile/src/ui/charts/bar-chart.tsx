@@ -1,11 +1,12 @@
 import { compact } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useGridType } from '../grid-text.tsx';
 import { Column, Row } from '../layout.tsx';
 import { Text } from '../text.tsx';
 import { RADIUS, SPACE, useColors } from '../theme.ts';
 import { BarCanvas } from './bar-canvas.tsx';
-import { BarFigures, BarLabels, ScaleLabels, useLineHeight } from './bar-labels.tsx';
+import { BarFigures, BarLabels, ScaleLabels } from './bar-labels.tsx';
 import { PLOT_HEIGHT, type Bar } from './bar.ts';
 import type { Scale } from './scales.ts';
 import { useChosenBar } from './use-chosen-bar.ts';
@@ -26,7 +27,7 @@ const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function BarChart({ sentence, note, bars, scale, partColors, legend }: Props): ReactNode {
   const { growth } = useColors();
-  const headroom = useLineHeight();
+  const headroom = useGridType().lineHeight;
   const [width, setWidth] = useState(0);
   const slotWidth = width / bars.length;
   const { chosen, touchHandlers, step } = useChosenBar(bars, slotWidth);

@@ -1,26 +1,26 @@
 import { sum } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from '../text.tsx';
-import { SPACE, TYPE } from '../theme.ts';
+import { StyleSheet, View } from 'react-native';
+import { GridText, useGridType } from '../grid-text.tsx';
+import { SPACE } from '../theme.ts';
 import { PLOT_HEIGHT, type Bar } from './bar.ts';
 import type { Scale } from './scales.ts';
 
 type Props = { bars: readonly Bar[]; slotWidth: number };
 
-const LETTER_WIDTH = 0.6 * TYPE.caption.fontSize;
+const LETTER_WIDTH_EM = 0.6;
 /** Each divides a day's hours evenly. */
 const LABEL_STEPS = [1, 2, 3, 4, 6, 8, 12];
 
 export function ScaleLabels({ scale }: { scale: Scale }): ReactNode {
-  const lineHeight = useLineHeight();
+  const { lineHeight } = useGridType();
 
   return (
     <View style={[styles.scale, { height: PLOT_HEIGHT + lineHeight, marginTop: -lineHeight / 2 }]}>
       {scale.labels.map((label) => (
-        <Text key={label} variant="caption" tone="muted">
+        <GridText key={label} variant="caption" tone="muted">
           {label}
-        </Text>
+        </GridText>
       ))}
     </View>
   );
@@ -28,7 +28,7 @@ export function ScaleLabels({ scale }: { scale: Scale }): ReactNode {
 
 /** Under every bar, or under every few when they would touch. */
 export function BarLabels({ bars, slotWidth }: Props): ReactNode {
-  const height = useLineHeight();
+  const height = useGridType().lineHeight;
   const neededWidth = useWidthOf(bars.map(({ label }) => label));
   const step = LABEL_STEPS.find((each) => each * slotWidth >= neededWidth) ?? bars.length;
   const width = step * slotWidth;
@@ -39,9 +39,9 @@ export function BarLabels({ bars, slotWidth }: Props): ReactNode {
         const left = (index + 0.5) * slotWidth - width / 2;
         return (
           index % step === 0 && (
-            <Text key={name} variant="caption" tone="muted" centered style={[styles.placed, { left, width }]}>
+            <GridText key={name} variant="caption" tone="muted" centered style={[styles.placed, { left, width }]}>
               {label}
-            </Text>
+            </GridText>
           )
         );
       })}
@@ -58,22 +58,18 @@ export function BarFigures({ bars, slotWidth, top }: Props & { top: number }): R
     const place = { left: index * slotWidth, width: slotWidth, bottom: (PLOT_HEIGHT * sum(parts)) / top };
     return (
       figure !== undefined && (
-        <Text key={name} variant="label" tone="muted" centered style={[styles.placed, place]}>
+        <GridText key={name} variant="label" tone="muted" centered style={[styles.placed, place]}>
           {figure}
-        </Text>
+        </GridText>
       )
     );
   });
 }
 
-export function useLineHeight(): number {
-  return TYPE.caption.lineHeight * useWindowDimensions().fontScale;
-}
-
 /** An estimate for the longest, with a little air. */
 function useWidthOf(texts: string[]): number {
   const letterCount = Math.max(...texts.map(({ length }) => length));
-  return letterCount * LETTER_WIDTH * useWindowDimensions().fontScale + SPACE.xs;
+  return letterCount * LETTER_WIDTH_EM * useGridType().fontSize + SPACE.xs;
 }
 
 const styles = StyleSheet.create({

@@ -9,7 +9,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Field, useFormField, type FormField } from '../../../ui/form/field.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
-import { Column, Row } from '../../../ui/layout.tsx';
+import { Column, EQUAL_SHARE, Row } from '../../../ui/layout.tsx';
 import { ListCard, ListRow } from '../../../ui/list-row.tsx';
 import { Notice } from '../../../ui/notice.tsx';
 import { RatingInput } from '../../../ui/rating.tsx';
@@ -59,10 +59,10 @@ export function NotesFields(): ReactNode {
 function PageFields({ asksForLastPage }: { asksForLastPage: boolean }): ReactNode {
   return (
     <Row stacks gap="sm" style={styles.pages}>
-      <Column grow>
+      <Column style={EQUAL_SHARE}>
         <TextField name="pageFrom" label="From page" inputMode="numeric" selectTextOnFocus next="pageTo" />
       </Column>
-      <Column grow>
+      <Column style={EQUAL_SHARE}>
         <TextField
           name="pageTo"
           label="To page"

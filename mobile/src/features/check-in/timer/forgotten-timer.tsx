@@ -6,7 +6,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../../../services.ts';
 import { SpotArt } from '../../../ui/art/spot-art.tsx';
 import { Button } from '../../../ui/button.tsx';
-import { Chip } from '../../../ui/chip.tsx';
 import { DateTimeButton } from '../../../ui/date-time-button.tsx';
 import { FieldError } from '../../../ui/form/field.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
@@ -63,7 +62,7 @@ export function ForgottenTimer({ startMs, name, stopAt, discard }: Props): React
             invalid={problem !== undefined}
             onPick={(end) => setSpan({ ...span, endMs: instantOf(end, zone, startMs) })}
           />
-          {canEndNow && <Chip role="button" label="Just now" onPress={() => setSpan(timedSpan(startMs, nowMs()))} />}
+          {canEndNow && <Button kind="quiet" label="Just now" onPress={() => setSpan(timedSpan(startMs, nowMs()))} />}
         </Row>
         <FieldError error={problem} />
       </Column>

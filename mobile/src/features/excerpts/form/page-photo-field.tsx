@@ -8,7 +8,7 @@ import { CameraSheet } from '../../../ui/camera/camera-sheet.tsx';
 import { ScriptSwitch } from '../../../ui/camera/script-switch.tsx';
 import { usePhotoLibrary } from '../../../ui/camera/use-photo-library.ts';
 import { Field, useFormField } from '../../../ui/form/field.tsx';
-import { Column, Row } from '../../../ui/layout.tsx';
+import { Column, EQUAL_SHARE, Row } from '../../../ui/layout.tsx';
 import { Notice } from '../../../ui/notice.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { RADIUS, SPACE, useColors } from '../../../ui/theme.ts';
@@ -60,7 +60,7 @@ function Source({ label, icon: Glyph, onPress }: { label: string; icon: Icon; on
   const colors = useColors();
 
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.tile, styles.source, { backgroundColor: colors.sunken }]}>
+    <Touchable label={label} onPress={onPress} style={[styles.tile, EQUAL_SHARE, { backgroundColor: colors.sunken }]}>
       <Glyph size={28} color={colors.primary} />
       <Text variant="label" centered>
         {label}
@@ -83,7 +83,6 @@ function Reading(): ReactNode {
 
 const styles = StyleSheet.create({
   sources: { alignItems: 'stretch' },
-  source: { flexGrow: 1, flexShrink: 1, width: '100%' },
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
