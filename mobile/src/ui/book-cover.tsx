@@ -2,9 +2,9 @@ import { sumBy } from 'es-toolkit/math';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { seriesColor } from './palette.ts';
+import { DARK, seriesColor } from './palette.ts';
 import { Photo } from './photo.tsx';
-import { FONT, RADIUS, useColors } from './theme.ts';
+import { FONT, RADIUS, useColors, useIsDark } from './theme.ts';
 
 /** A cloth cover's height over its width. A photo keeps its own proportions within the same box. */
 export const COVER_RATIO = 1.3;
@@ -29,16 +29,18 @@ export function BookCover({ book, width }: { book: CoverBook | null; width: numb
 
 function Cloth({ title, width }: { title: string; width: number }): ReactNode {
   const colors = useColors();
+  const isDark = useIsDark();
   const letters = Array.from(title);
   const backgroundColor = seriesColor(
     colors,
     sumBy(letters, (letter) => letter.codePointAt(0) ?? 0),
   );
   const hasTitle = width >= NARROWEST_WITH_TITLE;
-  const fontSize = hasTitle ? width * 0.125 : width * 0.42;
+  const fontSize = hasTitle ? width * letteringFor(title) : width * 0.42;
 
   return (
     <View style={[styles.cloth, { backgroundColor, padding: width * 0.06, paddingStart: width * 0.13 }]}>
+      {isDark && <View style={[StyleSheet.absoluteFill, styles.lamplight]} />}
       <View style={[styles.spine, { width: width * 0.08, backgroundColor: colors.shadow }]} />
       {hasTitle && <View style={[styles.rule, { backgroundColor: colors.onPrimary }]} />}
       {/* The lettering is part of the picture, so it keeps its size. */}
@@ -55,6 +57,11 @@ function Cloth({ title, width }: { title: string; width: number }): ReactNode {
       {hasTitle && <View style={[styles.rule, { backgroundColor: colors.onPrimary }]} />}
     </View>
   );
+}
+
+/** The font size, as a share of the cover's width. It is smaller where a long word would otherwise be broken. */
+function letteringFor(title: string): number {
+  return /[a-z’']{11}/i.test(title) ? 0.1 : 0.125;
 }
 
 function initialOf(title: string): string {
@@ -82,6 +89,8 @@ const styles = StyleSheet.create({
     borderTopStartRadius: 2,
     borderBottomStartRadius: 2,
   },
+  // A shelf of chart colours would glare in a dark room.
+  lamplight: { backgroundColor: DARK.background, opacity: 0.2 },
   spine: { position: 'absolute', top: 0, bottom: 0, start: 0 },
   rule: { width: '36%', height: 1, opacity: 0.6 },
   title: { maxWidth: '100%', fontFamily: FONT.serifBold, textAlign: 'center' },

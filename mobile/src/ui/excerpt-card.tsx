@@ -2,7 +2,6 @@ import { dayAt } from '@journal/domain/days';
 import { compact } from 'es-toolkit/array';
 import { useRouter } from 'expo-router';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
-import { QuotesIcon } from 'phosphor-react-native/src/icons/Quotes';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services.ts';
@@ -12,6 +11,7 @@ import { IconButton } from './button.tsx';
 import { TouchableCard } from './card.tsx';
 import { UNKNOWN_BOOK } from './format.ts';
 import { Column, Row } from './layout.tsx';
+import { OpeningQuote } from './opening-quote.tsx';
 import { Text } from './text.tsx';
 import { SPACE, TOUCH, useColors } from './theme.ts';
 import { useFormat } from './use-format.ts';
@@ -37,9 +37,7 @@ export const ExcerptCard = memo(function ExcerptCard({ entry: { excerpt, book },
         style={styles.card}
       >
         <Column gap="xs">
-          <View style={styles.openingMark}>
-            <QuotesIcon size={24} color={colors.accent} weight="fill" />
-          </View>
+          <OpeningQuote size={24} color={colors.accent} />
           <Text variant="excerpt" numberOfLines={9}>
             {text}
           </Text>
@@ -80,7 +78,6 @@ export const ExcerptCard = memo(function ExcerptCard({ entry: { excerpt, book },
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.md },
-  openingMark: { alignSelf: 'flex-start', transform: [{ rotate: '180deg' }] },
   note: { paddingStart: SPACE.md, borderStartWidth: 2 },
   source: { minHeight: TOUCH.adult, paddingEnd: TOUCH.adult - SPACE.sm },
   share: { position: 'absolute', bottom: SPACE.md, end: SPACE.sm },

@@ -1,6 +1,7 @@
 import { daysBetween, type Day, type WallTime } from '@journal/domain/days';
 import type { ReadingMode, ShelfStatus } from '@journal/domain/documents';
 import { once } from 'es-toolkit/function';
+import { upperFirst } from 'es-toolkit/string';
 import type { Locale } from '../ports/clock.ts';
 
 export const UNKNOWN_BOOK = 'Unknown book';
@@ -26,6 +27,13 @@ export function formatMinutes(totalMin: number): string {
 
   if (totalMin < 60) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+const LONGEST_LEADING_NAME = 12;
+
+/** "Mia’s history". A header cuts off its end, so a long name goes last. */
+export function memberScreenTitle(name: string, screen: string): string {
+  return name.length > LONGEST_LEADING_NAME ? `${upperFirst(screen)} · ${name}` : `${name}’s ${screen}`;
 }
 
 export type Format = {

@@ -3,7 +3,7 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './card.tsx';
-import { Column } from './layout.tsx';
+import { Column, useIsLargeText } from './layout.tsx';
 import { Text } from './text.tsx';
 import { SPACE, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';

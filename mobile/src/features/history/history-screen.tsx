@@ -1,6 +1,7 @@
 import { wallTimeAt, type Day } from '@journal/domain/days';
 import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRouteMember } from '../../journal/members.ts';
@@ -8,7 +9,7 @@ import { useJournalQuery } from '../../journal/queries.ts';
 import type { Reading } from '../../store/readings.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { formatMinutes } from '../../ui/format.ts';
+import { formatMinutes, memberScreenTitle } from '../../ui/format.ts';
 import { ReadingRow } from '../../ui/reading-row.tsx';
 import { LIST_PROPS, Screen } from '../../ui/screen.tsx';
 import { Spread } from '../../ui/spread.tsx';
@@ -22,7 +23,7 @@ export function HistoryScreen(): ReactNode {
   const router = useRouter();
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const history = useJournalQuery(['history', memberId, limit], (db) => readHistory(db, memberId, limit));
-  const title = `${name}’s history`;
+  const title = memberScreenTitle(name, 'history');
 
   // Each step reads from the top again, so it doubles: all the steps together then cost twice the last.
   function showMore(): void {
@@ -32,7 +33,7 @@ export function HistoryScreen(): ReactNode {
   if (history?.checkInCount === 0) {
     const start = (): void => router.navigate({ pathname: '/check-in', params: { memberId } });
     return (
-      <Screen title={title} footer={<Button label="Start check-in" onPress={start} />}>
+      <Screen title={title} footer={<Button label="Start check-in" icon={PlayIcon} onPress={start} />}>
         <EmptyState
           art="moon"
           title="No reading yet"

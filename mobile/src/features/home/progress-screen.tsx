@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
-import { SignatureIcon } from 'phosphor-react-native/src/icons/Signature';
 import type { ReactNode } from 'react';
 import { useRouteMember } from '../../journal/members.ts';
 import { useJournalQuery } from '../../journal/queries.ts';
 import { useToday } from '../../journal/today.ts';
 import { Button } from '../../ui/button.tsx';
-import { ListCard, ListRow } from '../../ui/list-row.tsx';
+import { memberScreenTitle } from '../../ui/format.ts';
+import { SchoolLogLink } from '../../ui/school-log-link.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { MemberOverview } from './member-overview.tsx';
 import { readOverview } from './standing.ts';
@@ -19,19 +19,16 @@ export function ProgressScreen(): ReactNode {
   const overview = useJournalQuery(['overview', memberId, today], (db) => readOverview(db, memberId, today));
 
   const startCheckIn = (): void => router.navigate({ pathname: '/check-in', params: { memberId } });
-  const openSchoolLog = (): void => router.navigate({ pathname: '/school-log', params: { memberId } });
 
   return (
     <Screen
-      title={`${name}’s progress`}
+      title={memberScreenTitle(name, 'progress')}
       footer={<Button label="Start check-in" icon={PlayIcon} onPress={startCheckIn} />}
     >
       {overview && (
         <>
           <MemberOverview memberId={memberId} overview={overview} />
-          <ListCard>
-            <ListRow icon={SignatureIcon} title="School log" detail="To print and sign" onPress={openSchoolLog} />
-          </ListCard>
+          <SchoolLogLink memberId={memberId} />
         </>
       )}
     </Screen>

@@ -5,6 +5,7 @@ import { TableIcon } from 'phosphor-react-native/src/icons/Table';
 import type { ReactNode } from 'react';
 import { useActiveMember } from '../../journal/members.ts';
 import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { Points, type Point } from '../../ui/points.tsx';
@@ -52,7 +53,9 @@ function ChooseStep({ problem, chooseFile }: { problem: string | undefined; choo
         title="Bring a whole list in"
         message={`You will see what it holds before anything goes on ${name}’s shelf.`}
       />
-      <Points points={SOURCES} />
+      <Card>
+        <Points points={SOURCES} />
+      </Card>
     </Screen>
   );
 }

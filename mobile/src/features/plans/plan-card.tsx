@@ -15,6 +15,7 @@ import { Card } from '../../ui/card.tsx';
 import { formatMinutes } from '../../ui/format.ts';
 import { Column, Row } from '../../ui/layout.tsx';
 import { MonthCalendar, type DayMark } from '../../ui/month-calendar.tsx';
+import { formatPeriod } from '../../ui/period-words.ts';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
@@ -40,7 +41,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
             {title}
           </Text>
           <Text variant="caption" tone="muted">
-            {book?.title ?? 'Any book'} · {format.shortDate(plan.startDate)} to {format.shortDate(plan.endDate)}
+            {book?.title ?? 'Any book'} · {formatPeriod({ from: plan.startDate, to: plan.endDate }, format)}
           </Text>
         </Column>
         <IconButton
@@ -66,7 +67,7 @@ function newsOf({ plan, status, todayMin, isTodayMet }: PlanStanding, today: Day
   if (status === 'done') return 'Every day met';
   if (status === 'missed') return 'Ended';
   if (today < plan.startDate) return 'Not started yet';
-  return isTodayMet ? 'Today is met' : `${formatMinutes(plan.dailyTargetMin - todayMin)} to go today`;
+  return isTodayMet ? 'Today’s goal met' : `${formatMinutes(plan.dailyTargetMin - todayMin)} to go today`;
 }
 
 function markOf({ plan, days }: PlanStanding, day: Day, today: Day): DayMark {

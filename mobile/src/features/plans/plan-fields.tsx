@@ -4,7 +4,7 @@ import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import type { ReactNode } from 'react';
 import { useToday } from '../../journal/today.ts';
 import { useServices } from '../../services.ts';
-import { Chip } from '../../ui/chip.tsx';
+import { ChipTrack } from '../../ui/chip-track.tsx';
 import { DateTimeButton } from '../../ui/date-time-button.tsx';
 import { Field, useFormField } from '../../ui/form/field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
@@ -13,7 +13,7 @@ import { ListCard } from '../../ui/list-row.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import { useAction } from '../../ui/use-action.ts';
 
-const USUAL_TARGETS_MIN = ['10', '15', '20', '30'];
+const USUAL_TARGETS = ['10', '15', '20', '30'].map((value) => ({ value, label: `${value} min` }));
 const USUAL_REMINDER_TIME = '19:00';
 
 export function TargetField(): ReactNode {
@@ -22,11 +22,7 @@ export function TargetField(): ReactNode {
   return (
     <Column gap="sm">
       <TextField name="dailyTargetMin" label="Minutes a day" inputMode="numeric" selectTextOnFocus />
-      <Row wrap gap="sm">
-        {USUAL_TARGETS_MIN.map((minutes) => (
-          <Chip key={minutes} label={`${minutes} min`} selected={minutes === value} onPress={() => setValue(minutes)} />
-        ))}
-      </Row>
+      <ChipTrack choices={USUAL_TARGETS} chosen={value} onChoose={setValue} />
     </Column>
   );
 }
@@ -78,7 +74,7 @@ export function ReminderField(): ReactNode {
       <ListCard>
         <SwitchRow
           title="Daily reminder"
-          detail="On this phone, unless the day is already met"
+          detail="On this phone, until the day’s goal is met"
           icon={BellIcon}
           value={remindAt !== null}
           onChange={turn}

@@ -11,6 +11,7 @@ import { useToday } from '../../journal/today.ts';
 import { listPlans } from '../../store/plans.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { memberScreenTitle } from '../../ui/format.ts';
 import { LIST_PROPS, Screen } from '../../ui/screen.tsx';
 import { PlanCard } from './plan-card.tsx';
 
@@ -20,7 +21,7 @@ export function PlansScreen(): ReactNode {
   const today = useToday();
   const plans = useJournalQuery(['plans', member.id], (db) => listPlans(db, member.id));
 
-  const title = `${member.name}’s plans`;
+  const title = memberScreenTitle(member.name, 'plans');
   const footer = (
     <Button
       label="New plan"

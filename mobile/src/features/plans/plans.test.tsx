@@ -15,7 +15,7 @@ test('a new plan runs for 30 days from today', async () => {
   await tap('New plan');
   await tap('Save');
 
-  expect(await screen.findByText('Any book · 2 Mar to 31 Mar')).toBeOnTheScreen();
+  expect(await screen.findByText('Any book · 2 Mar – 31 Mar')).toBeOnTheScreen();
 });
 
 test('a plan for one book counts only that book’s minutes', async () => {

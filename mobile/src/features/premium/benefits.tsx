@@ -8,7 +8,7 @@ import { Points } from '../../ui/points.tsx';
 
 const BENEFITS = [
   { icon: UsersThreeIcon, title: 'Unlimited members', detail: `A free family has room for ${FREE_MEMBER_LIMIT}.` },
-  { icon: ChartBarIcon, title: 'Advanced statistics', detail: 'Time of day, streaks and comparisons.' },
+  { icon: ChartBarIcon, title: 'Advanced stats', detail: 'Time of day, streaks and comparisons.' },
   { icon: ImageIcon, title: 'Your photos on cards', detail: 'Any picture behind what you share.' },
   { icon: PlantIcon, title: 'Early access', detail: 'New features come to you first.' },
 ];

@@ -8,13 +8,18 @@ import { ParentGate } from '../../ui/parent-gate.tsx';
 import { AvatarField } from './avatar-field.tsx';
 import { useMemberForm } from './use-member-form.ts';
 
+const ROLES = [
+  { value: 'child', label: 'Child' },
+  { value: 'parent', label: 'Parent' },
+];
+
 export function MemberFormScreen(): ReactNode {
   const { member, form } = useMemberForm();
 
   const screen = (
     <FormScreen title={member ? 'Edit member' : 'New member'} {...form}>
       <TextField name="name" label="Name" limit={LIMITS.memberName} autoCapitalize="words" autoFocus={!member} />
-      <ChoiceField name="role" label="Role" choices={{ child: 'Child', parent: 'Parent' }} />
+      <ChoiceField name="role" label="Role" choices={ROLES} />
       <AvatarField />
       <TextField name="birthYear" label="Birth year (optional)" inputMode="numeric" />
       {member && (

@@ -5,11 +5,13 @@ import { isEqual } from 'es-toolkit/predicate';
 import type { ReactNode } from 'react';
 import { useToday } from '../../journal/today.ts';
 import { useServices } from '../../services.ts';
-import { Chip, Strip } from '../../ui/chip.tsx';
+import { ChipTrack } from '../../ui/chip-track.tsx';
 import { DateTimeButton } from '../../ui/date-time-button.tsx';
 import { Row } from '../../ui/layout.tsx';
 
-export function useUsualPeriods(): Record<'This week' | 'Last week' | 'This month', Period> {
+const USUAL_NAMES = ['This week', 'Last week', 'This month'] as const;
+
+export function useUsualPeriods(): Record<(typeof USUAL_NAMES)[number], Period> {
   const today = useToday();
   const weekStart = startOfWeek(today, useServices().locale().firstWeekday);
 
@@ -28,11 +30,11 @@ export function PeriodPicker({ period, onChange }: { period: Period; onChange: (
 
   return (
     <>
-      <Strip>
-        {Object.entries(usualPeriods).map(([label, usual]) => (
-          <Chip key={label} label={label} selected={isEqual(usual, period)} onPress={() => onChange(usual)} />
-        ))}
-      </Strip>
+      <ChipTrack
+        choices={USUAL_NAMES.map((name) => ({ value: name, label: name }))}
+        chosen={USUAL_NAMES.find((name) => isEqual(usualPeriods[name], period)) ?? null}
+        onChoose={(name) => onChange(usualPeriods[name])}
+      />
       <Row stacks gap="sm">
         <DateTimeButton
           title="From"

@@ -82,7 +82,9 @@ function LogLine({ row }: { row: LogRow }): ReactNode {
   return (
     <Row accessible stacks gap="md" style={[styles.line, { borderColor: colors.sunken }]}>
       <Column grow>
-        <Text variant="strong">{row.title ?? UNKNOWN_BOOK}</Text>
+        <Text variant="strong" numberOfLines={2}>
+          {row.title ?? UNKNOWN_BOOK}
+        </Text>
         <Text variant="caption" tone="muted">
           {details.filter(Boolean).join(' · ')}
         </Text>

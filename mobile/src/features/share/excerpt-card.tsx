@@ -1,7 +1,7 @@
 import type { Excerpt } from '@journal/domain/documents';
-import { QuotesIcon } from 'phosphor-react-native/src/icons/Quotes';
 import type { ReactNode } from 'react';
 import type { ShelfBook } from '../../store/shelf.ts';
+import { OpeningQuote } from '../../ui/opening-quote.tsx';
 import { CardText, useCardLook } from './card-look.tsx';
 import { setExcerpt } from './excerpt-setting.ts';
 
@@ -15,7 +15,7 @@ export function ExcerptCard({ excerpt, book, name }: Props): ReactNode {
 
   return (
     <>
-      <QuotesIcon size={24 * unit} color={colors.accent} weight="fill" />
+      <OpeningQuote size={24 * unit} color={colors.accent} />
       <CardText
         size={size}
         font="serif"
@@ -25,7 +25,7 @@ export function ExcerptCard({ excerpt, book, name }: Props): ReactNode {
         {text}
       </CardText>
       {book && (
-        <CardText size={12} font="bold" tone="primary">
+        <CardText size={12} font="bold" tone="primary" numberOfLines={2}>
           {book.title}
         </CardText>
       )}

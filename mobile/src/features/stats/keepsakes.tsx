@@ -2,14 +2,13 @@ import type { Member } from '@journal/domain/documents';
 import type { Period } from '@journal/domain/stats/periods';
 import { isReportOpen, reportYears, yearOf } from '@journal/domain/stats/years';
 import { useRouter } from 'expo-router';
-import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LevelArt } from '../../ui/art/level-art.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Chip, Strip } from '../../ui/chip.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { ListCard, ListRow } from '../../ui/list-row.tsx';
+import { SchoolLogLink } from '../../ui/school-log-link.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
 
@@ -47,16 +46,7 @@ export function Keepsakes({ member, history }: { member: Member; history: Period
           ))}
         </Strip>
       </Card>
-      {member.role === 'child' && (
-        <ListCard>
-          <ListRow
-            icon={PrinterIcon}
-            title="School log"
-            detail="A week’s reading, to print and sign"
-            onPress={() => router.navigate({ pathname: '/school-log', params: { memberId } })}
-          />
-        </ListCard>
-      )}
+      {member.role === 'child' && <SchoolLogLink memberId={memberId} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { Member } from '@journal/domain/documents';
 import type { Period } from '@journal/domain/stats/periods';
 import { useRouter } from 'expo-router';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactNode } from 'react';
 import { useActiveMember } from '../../journal/members.ts';
 import { useJournalQuery } from '../../journal/queries.ts';
@@ -62,7 +63,10 @@ function NoStatsYet({ member }: { member: Member }): ReactNode {
   const router = useRouter();
 
   return (
-    <TabScreen title="Stats" footer={<Button label="Start check-in" onPress={() => router.navigate('/check-in')} />}>
+    <TabScreen
+      title="Stats"
+      footer={<Button label="Start check-in" icon={PlayIcon} onPress={() => router.navigate('/check-in')} />}
+    >
       <EmptyState
         art="stats"
         title="It starts with one story"

@@ -6,6 +6,7 @@ import { useLoadedOnce } from '../../../journal/queries.ts';
 import { useServices } from '../../../services.ts';
 import { EmptyState } from '../../../ui/empty-state.tsx';
 import { DraftFormScreen } from '../../../ui/form/draft-form-screen.tsx';
+import { memberScreenTitle } from '../../../ui/format.ts';
 import { Screen } from '../../../ui/screen.tsx';
 import { openNew, openSaved, type Opening } from '../data/open-editor.ts';
 import { BooksField } from './books-field.tsx';
@@ -59,5 +60,5 @@ function Editor({ opening }: { opening: Opening }): ReactNode {
 }
 
 function titleFor({ name }: Member): string {
-  return `${name}’s check-in`;
+  return memberScreenTitle(name, 'check-in');
 }

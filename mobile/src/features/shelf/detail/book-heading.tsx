@@ -11,6 +11,7 @@ import { SPACE } from '../../../ui/theme.ts';
 import type { BookDetail } from '../data/book-detail.ts';
 
 const NO_BREAK = '\u00A0';
+const LONGEST_LARGE_TITLE = 60;
 
 export function BookHeading({ book, timesRead }: Pick<BookDetail, 'book' | 'timesRead'>): ReactNode {
   const { title, author, publisher, totalPages, isbn, tags } = book;
@@ -27,7 +28,7 @@ export function BookHeading({ book, timesRead }: Pick<BookDetail, 'book' | 'time
         <BookCover book={book} width={coverWidth} />
       </OnPlank>
       <Column>
-        <Text variant="heading" role="heading" centered>
+        <Text variant={title.length > LONGEST_LARGE_TITLE ? 'subheading' : 'heading'} role="heading" centered>
           {title}
         </Text>
         {author && <Text centered>{author}</Text>}

@@ -1,6 +1,6 @@
 import { joinWithAnd } from '@journal/domain/text';
 import { useRouter } from 'expo-router';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
 import type { ReactNode } from 'react';
 import { ListCard, ListRow } from '../../../ui/list-row.tsx';
 
@@ -12,7 +12,7 @@ export function LockedCard({ offersShift }: { offersShift: boolean }): ReactNode
   return (
     <ListCard>
       <ListRow
-        icon={LockSimpleIcon}
+        icon={LockIcon}
         title="Advanced stats"
         detail={`Premium adds ${joinWithAnd(offers)}.`}
         onPress={() => router.navigate('/paywall')}

@@ -23,7 +23,7 @@ export function MembersCard({ period }: { period: Period }): ReactNode {
 
   return (
     <ChartCard title="Members compared">
-      <CardNote>{`${formatMinutes(familyMin)} in all; shared time counts once`}</CardNote>
+      <CardNote>{`${formatMinutes(familyMin)} in all. Time together counts once.`}</CardNote>
       <Column accessible role="img" aria-label={`Minutes by member: ${sentence}`} style={styles.rows}>
         {members.map(({ member, minutes }) => (
           <Row key={member.id} gap="md" aria-hidden>
