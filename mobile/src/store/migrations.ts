@@ -23,12 +23,13 @@ const MIGRATIONS = [
     `create table books (
       id text primary key, title text not null, author text, isbn text, coverImageKey text, totalPages integer,
       tags text not null, titleAuthorKey text not null, searchKey text not null
-    )`,
+    ) without rowid`,
 
     `create table shelfEntries (
       id text primary key, memberId text not null, bookId text not null, status text not null, addedMs integer not null
     )`,
-    `create index shelfEntriesByMember on shelfEntries (memberId, bookId)`,
+    // It holds all that a shelf needs, in the order of `books` and `readingsByBook`, so the three are read in step.
+    `create index shelfEntriesByMember on shelfEntries (memberId, bookId, status, addedMs)`,
 
     `create table excerpts (
       id text primary key, memberId text not null, bookId text, photoKey text, createdMs integer not null,

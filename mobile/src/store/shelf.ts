@@ -15,6 +15,8 @@ export const BOOK_SUMMARY_COLUMNS = ['books.id', 'title', 'author', 'coverImageK
 /** A condition on `books`. A book on no shelf is shown nowhere. */
 export const IS_ON_A_SHELF = sql<boolean>`books.id in (select bookId from shelfEntries)`;
 
+export const FIRST_SHELF_PAGE_SIZE = 90;
+
 export type ShelfFilter = { status?: ShelfStatus; search?: string; bookIds?: readonly string[]; limit?: number };
 
 /** A member's books, the last read first. One that was never read counts from the day it was added. */
@@ -39,6 +41,16 @@ export function listShelf(db: Database, memberId: string, filter: ShelfFilter = 
   if (filter.bookIds) query = query.where('bookId', 'in', filter.bookIds);
   if (filter.limit) query = query.limit(filter.limit);
   return query.execute();
+}
+
+export async function isShelfBare(db: Database, memberId: string): Promise<boolean> {
+  const entries = await db
+    .selectFrom('shelfEntries')
+    .select('bookId')
+    .where('memberId', '=', memberId)
+    .limit(1)
+    .execute();
+  return entries.length === 0;
 }
 
 /** The family's own copy of a book, whether or not it is on a shelf. */

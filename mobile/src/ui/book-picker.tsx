@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
-import { useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useJournalQuery } from '../journal/queries.ts';
-import { listShelf, type ShelfBook } from '../store/shelf.ts';
+import { useShelf } from '../journal/use-shelf.ts';
+import type { ShelfBook } from '../store/shelf.ts';
 import { BookCover } from './book-cover.tsx';
 import { EmptyState } from './empty-state.tsx';
 import { Column } from './layout.tsx';
@@ -30,9 +30,18 @@ type Props = {
 /** A member's whole shelf, searchable, in a sheet. */
 export function BookPicker(props: Props): ReactNode {
   const { title, searchLabel = 'Search the shelf', memberId, selectedIds, onPress, onClose, renderOffer } = props;
-  const [search, setSearch] = useState('');
-  const books = useJournalQuery(['book-picker', memberId, search], (db) => listShelf(db, memberId, { search }));
+  const { books, filter, changeFilter, showMore } = useShelf(memberId);
+  const { search } = filter;
+  const setSearch = (typed: string): void => changeFilter({ search: typed });
   const nextStep = renderOffer ? 'Type a title above to add the first.' : 'Add the first from the Shelf tab.';
+
+  // It stays the same while a search is typed, so that no row is redrawn before the answer comes.
+  const renderBook = useCallback(
+    ({ item }: { item: ShelfBook }) => (
+      <BookChoice book={item} selected={selectedIds.includes(item.id)} onPress={onPress} />
+    ),
+    [selectedIds, onPress],
+  );
 
   const top = (
     <>
@@ -54,9 +63,10 @@ export function BookPicker(props: Props): ReactNode {
         ListEmptyComponent={
           books && search === '' ? <EmptyState art="shelf" title="No books yet" message={nextStep} /> : null
         }
-        extraData={selectedIds}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <BookChoice book={item} selected={selectedIds.includes(item.id)} onPress={onPress} />}
+        renderItem={renderBook}
+        onEndReached={showMore}
+        onEndReachedThreshold={3}
       />
     </Sheet>
   );

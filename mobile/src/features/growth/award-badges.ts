@@ -2,23 +2,29 @@ import { BADGES, type BadgeCode, type BadgeRule } from '@journal/domain/badges';
 import { toIso } from '@journal/domain/days';
 import { badgeId } from '@journal/domain/documents';
 import { dayStreakReached } from '@journal/domain/streaks';
+import { groupBy } from 'es-toolkit/array';
 import { listEarnedBadges } from '../../store/badges.ts';
 import { readingThatReached } from '../../store/journey.ts';
 import { readingDaysOf } from '../../store/streaks.ts';
 import type { Database } from '../../store/tables.ts';
 import type { Writer } from '../../store/writer.ts';
 
+/** Each kind's badges, the easiest first. */
+const LADDERS = Object.values(groupBy(BADGES, ({ kind }) => kind));
+
 /** Awards what a member's history has earned, and never takes a badge back. Resolves to all that they now have. */
 export async function awardBadges(writer: Writer, memberId: string): Promise<BadgeCode[]> {
   const codes = (await listEarnedBadges(writer.db, memberId)).map(({ code }) => code);
 
-  for (const rule of BADGES.filter(({ code }) => !codes.includes(code))) {
-    const earnedMs = await earnedMsOf(writer.db, memberId, rule);
-    if (earnedMs === undefined) continue;
+  for (const ladder of LADDERS) {
+    for (const rule of ladder.filter(({ code }) => !codes.includes(code))) {
+      const earnedMs = await earnedMsOf(writer.db, memberId, rule);
+      if (earnedMs === undefined) break;
 
-    const fields = { memberId, code: rule.code, earnedAt: toIso(earnedMs) };
-    await writer.put('badge', [{ id: badgeId(memberId, rule.code), fields }], { automatic: true });
-    codes.push(rule.code);
+      const fields = { memberId, code: rule.code, earnedAt: toIso(earnedMs) };
+      await writer.put('badge', [{ id: badgeId(memberId, rule.code), fields }], { automatic: true });
+      codes.push(rule.code);
+    }
   }
   return codes;
 }

@@ -1,13 +1,13 @@
 import type { ShelfStatus } from '@journal/domain/documents';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { Filter } from '../../journal/use-shelf.ts';
 import { ChipTrack } from '../../ui/chip-track.tsx';
 import { Chip, Strip } from '../../ui/chip.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { SearchBox } from '../../ui/search-box.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { STATUS_CHOICES } from './status-choices.ts';
-import type { Filter } from './use-shelf.ts';
 
 type Choice = ShelfStatus | 'all';
 

@@ -6,7 +6,9 @@ import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { useActiveMember } from '../../journal/members.ts';
-import type { ShelfBook } from '../../store/shelf.ts';
+import { useJournalQuery } from '../../journal/queries.ts';
+import { useShelf } from '../../journal/use-shelf.ts';
+import { isShelfBare, type ShelfBook } from '../../store/shelf.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Row } from '../../ui/layout.tsx';
@@ -17,7 +19,6 @@ import { Text } from '../../ui/text.tsx';
 import { NothingFound } from './nothing-found.tsx';
 import { ShelfFilters } from './shelf-filters.tsx';
 import { ShelfRow, useShelfLayout } from './shelf-row.tsx';
-import { useShelf, type ShelfControls } from './use-shelf.ts';
 
 export function ShelfScreen(): ReactNode {
   const { id } = useActiveMember();
@@ -28,39 +29,41 @@ export function ShelfScreen(): ReactNode {
 
 function MemberShelf({ memberId }: { memberId: string }): ReactNode {
   const router = useRouter();
-  const { shelf, ...controls } = useShelf(memberId);
+  const isBare = useJournalQuery(['is-shelf-bare', memberId], (db) => isShelfBare(db, memberId));
 
   return (
     <TabScreen
       title="Shelf"
-      body={shelf?.isBare ? 'scroll' : 'list'}
+      body={isBare ? 'scroll' : 'list'}
       headerRight={<Button kind="quiet" label="Import" onPress={() => router.navigate('/import')} />}
       top={<ScannedBooksNotice />}
       footer={<AddButtons />}
     >
-      {shelf?.isBare && (
+      {isBare && (
         <EmptyState
           art="shelf"
           title="Add your first book"
           message="Scan its cover or barcode, or type it in by hand."
         />
       )}
-      {shelf && !shelf.isBare && <Bookcase books={shelf.books} {...controls} />}
+      {isBare === false && <Bookcase memberId={memberId} />}
     </TabScreen>
   );
 }
 
-function Bookcase({ books, filter, changeFilter, showMore }: ShelfControls & { books: ShelfBook[] }): ReactNode {
+function Bookcase({ memberId }: { memberId: string }): ReactNode {
+  const { books, filter, changeFilter, showMore } = useShelf(memberId);
   const { booksPerRow, coverWidth } = useShelfLayout();
   const list = useRef<FlashListRef<ShelfBook[]>>(null);
   useScrollToTop(list);
 
   // Both stay the same while a search is typed, so that no row is redrawn before the answer comes.
-  const rows = useMemo(() => chunk(books, booksPerRow), [books, booksPerRow]);
+  const rows = useMemo(() => chunk(books ?? [], booksPerRow), [books, booksPerRow]);
   const renderRow = useCallback(
     ({ item }: { item: ShelfBook[] }) => <ShelfRow books={item} coverWidth={coverWidth} />,
     [coverWidth],
   );
+  if (!books) return null;
 
   return (
     <FlashList

@@ -60,7 +60,8 @@ async function averageRatingOf(db: Database, bookId: string): Promise<number | n
     .select(['id', 'rating'])
     .distinct()
     .where('bookId', '=', bookId)
-    .where('memberId', 'in', memberIds);
+    .where('memberId', 'in', memberIds)
+    .where('rating', 'is not', null);
 
   const { average } = await db
     .selectFrom(checkIns.as('checkIns'))

@@ -2,13 +2,13 @@ import type { Day } from '@journal/domain/days';
 import type { Member, ReadingMode } from '@journal/domain/documents';
 import type { Period } from '@journal/domain/stats/periods';
 import { modesByMonth, type ModeMonth } from '@journal/domain/stats/reading-shift';
-import { streaksOf, type Streak } from '@journal/domain/streaks';
+import { currentStreakDays, streaksOf, type Streak } from '@journal/domain/streaks';
 import { orderBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { sql } from 'kysely';
 import { listMembers } from '../../../store/members.ts';
 import { readingsIn } from '../../../store/readings-in.ts';
-import { currentStreakOf, readingDaysOf } from '../../../store/streaks.ts';
+import { readingDaysOf } from '../../../store/streaks.ts';
 import type { Database } from '../../../store/tables.ts';
 
 const MINUTES = sql<number>`coalesce(sum(durationMin), 0)`.as('minutes');
@@ -49,7 +49,7 @@ export async function readStreakHistory(db: Database, memberId: string, today: D
 
   return {
     readingDays,
-    currentDayCount: await currentStreakOf(db, memberId, today),
+    currentDayCount: currentStreakDays(readingDays, today),
     longest: orderBy(streaks, ['dayCount', 'from'], ['desc', 'asc']).slice(0, LONGEST_STREAKS),
   };
 }
