@@ -41,9 +41,10 @@ export function useOutboxQuery<Data>(key: QueryKey, read: Read<Data>): Data | un
 
 function useWhileInView<Data>(queryKey: QueryKey, read: Read<Data>): Data | undefined {
   const { db } = useStore();
-  const subscribed = useIsFocused();
+  const enabled = useIsFocused();
 
-  return useQuery({ queryKey, queryFn: () => read(db), subscribed, placeholderData: keepPreviousData }).data;
+  // Not `subscribed`: a query that is merely unsubscribed turns stale, which redraws its hidden screen.
+  return useQuery({ queryKey, queryFn: () => read(db), enabled, placeholderData: keepPreviousData }).data;
 }
 
 /** Reads once, as the component appears: for what a form opens with. */

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,9 +29,7 @@ export function Screen({ title, headerRight, top, footer, body = 'scroll', inTab
 
   return (
     <View style={[styles.fill, padding, { backgroundColor }]}>
-      {title !== undefined && (
-        <Stack.Screen options={{ title, headerRight: headerRight ? () => headerRight : undefined }} />
-      )}
+      {title !== undefined && <Header title={title} headerRight={headerRight} />}
       {top && <View style={styles.top}>{top}</View>}
 
       {body === 'list' && <View style={styles.fill}>{children}</View>}
@@ -55,6 +53,11 @@ export function Screen({ title, headerRight, top, footer, body = 'scroll', inTab
     </View>
   );
 }
+
+/** Memoised, since new options redraw the whole navigator, and a form's screen is redrawn at each keystroke. */
+const Header = memo(function Header({ title, headerRight }: Pick<ScreenProps, 'title' | 'headerRight'>): ReactNode {
+  return <Stack.Screen options={{ title, headerRight: headerRight ? () => headerRight : undefined }} />;
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -25,14 +25,42 @@ export function ExcerptsScreen(): ReactNode {
 
 function MemberExcerpts({ memberId }: { memberId: string }): ReactNode {
   const router = useRouter();
+  const [listKey, setListKey] = useState(0);
+  const hasAny = useJournalQuery(
+    ['has-excerpts', memberId],
+    async (db) => (await listExcerpts(db, memberId, { limit: 1 })).length > 0,
+  );
+
+  function startNew(): void {
+    // A search would hide the new excerpt, so the list starts afresh.
+    setListKey(listKey + 1);
+    router.navigate('/excerpt');
+  }
+
+  return (
+    <TabScreen
+      title="Excerpts"
+      body={hasAny ? 'list' : 'scroll'}
+      footer={<Button label="New excerpt" icon={PlusIcon} onPress={startNew} />}
+    >
+      {hasAny && <SearchableList key={listKey} memberId={memberId} />}
+      {hasAny === false && (
+        <EmptyState
+          art="excerpts"
+          title="Keep the lines you love"
+          message="Photograph a page and its words are copied out for you, or type them in."
+        />
+      )}
+    </TabScreen>
+  );
+}
+
+function SearchableList({ memberId }: { memberId: string }): ReactNode {
   const list = useRef<FlashListRef<ExcerptEntry>>(null);
   useScrollToTop(list);
 
   const [filter, setFilter] = useState({ search: '', limit: FIRST_PAGE_SIZE });
-  const found = useJournalQuery(['excerpts', memberId, filter], async (db) => {
-    const entries = await listExcerpts(db, memberId, filter);
-    return { entries, hasNone: entries.length === 0 && filter.search === '' };
-  });
+  const entries = useJournalQuery(['excerpts', memberId, filter], (db) => listExcerpts(db, memberId, filter));
 
   function searchFor(search: string): void {
     setFilter({ search, limit: FIRST_PAGE_SIZE });
@@ -40,49 +68,29 @@ function MemberExcerpts({ memberId }: { memberId: string }): ReactNode {
   }
 
   function showMore(): void {
-    if (found?.entries.length === filter.limit) setFilter({ ...filter, limit: filter.limit * 2 });
-  }
-
-  function startNew(): void {
-    // A search would hide the new excerpt.
-    searchFor('');
-    router.navigate('/excerpt');
-  }
-
-  const screen = { title: 'Excerpts', footer: <Button label="New excerpt" icon={PlusIcon} onPress={startNew} /> };
-  if (!found) return <TabScreen {...screen} />;
-
-  if (found.hasNone) {
-    return (
-      <TabScreen {...screen}>
-        <EmptyState
-          art="excerpts"
-          title="Keep the lines you love"
-          message="Photograph a page and its words are copied out for you, or type them in."
-        />
-      </TabScreen>
-    );
+    if (entries?.length === filter.limit) setFilter({ ...filter, limit: filter.limit * 2 });
   }
 
   return (
-    <TabScreen
-      {...screen}
-      body="list"
-      top={<SearchBox label="Search excerpts" value={filter.search} onChange={searchFor} />}
-    >
+    <>
+      <View style={styles.search}>
+        <SearchBox label="Search excerpts" value={filter.search} onChange={searchFor} />
+      </View>
       <FlashList
         {...LIST_PROPS}
         ref={list}
-        data={found.entries}
+        data={entries}
         keyExtractor={({ excerpt }) => excerpt.id}
         renderItem={renderEntry}
         onEndReached={showMore}
         onEndReachedThreshold={2}
         ListEmptyComponent={
-          <EmptyState art="search" title="No excerpt matches" message="Try a word from its text, note or book." />
+          entries && (
+            <EmptyState art="search" title="No excerpt matches" message="Try a word from its text, note or book." />
+          )
         }
       />
-    </TabScreen>
+    </>
   );
 }
 
@@ -95,5 +103,6 @@ function renderEntry({ item }: { item: ExcerptEntry }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
   entry: { paddingVertical: SPACE.md / 2 },
 });

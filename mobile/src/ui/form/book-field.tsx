@@ -1,5 +1,5 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useJournalQuery } from '../../journal/queries.ts';
 import { listShelf } from '../../store/shelf.ts';
@@ -10,13 +10,17 @@ import { Column, Row } from '../layout.tsx';
 import { Text } from '../text.tsx';
 import { RADIUS, SPACE, useColors } from '../theme.ts';
 import { Touchable } from '../touchable.tsx';
-import { Field, useFormField } from './field.tsx';
+import { Field, useFormField, type FormField } from './field.tsx';
 
 type Props = { label: string; memberId: string; /** What no book means here: "Any book". */ noneLabel: string };
 
 /** The field "bookId": one book from a member's shelf, or null. */
-export function BookField({ label, memberId, noneLabel }: Props): ReactNode {
-  const { value: bookId, setValue } = useFormField<string | null>('bookId');
+export function BookField(props: Props): ReactNode {
+  return <BookBox {...props} {...useFormField<string | null>('bookId')} />;
+}
+
+const BookBox = memo(function BookBox(props: Props & FormField<string | null>): ReactNode {
+  const { label, memberId, noneLabel, value: bookId, setValue } = props;
   const colors = useColors();
   const [isPicking, setIsPicking] = useState(false);
   const bookIds = bookId === null ? [] : [bookId];
@@ -50,7 +54,7 @@ export function BookField({ label, memberId, noneLabel }: Props): ReactNode {
       )}
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { borderWidth: 1.5, borderRadius: RADIUS.field, overflow: 'hidden' },

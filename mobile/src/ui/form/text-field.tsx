@@ -1,6 +1,6 @@
 import { countCodePoints } from '@journal/domain/text';
 import { useFormikContext } from 'formik';
-import { memo, use, useState, type ReactNode } from 'react';
+import { memo, use, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Text } from '../text.tsx';
 import { INPUT_TYPE, RADIUS, SPACE, useColors } from '../theme.ts';
@@ -20,7 +20,8 @@ type Props = Omit<TextInputProps, 'value' | 'onChangeText'> & {
 
 export function TextField({ submitsForm, ...props }: Props): ReactNode {
   const { submitForm } = useFormikContext();
-  const submitKey: TextInputProps = submitsForm ? { enterKeyHint: 'go', onSubmitEditing: () => void submitForm() } : {};
+  const submit = useCallback(() => void submitForm(), [submitForm]);
+  const submitKey: TextInputProps = submitsForm ? { enterKeyHint: 'go', onSubmitEditing: submit } : {};
 
   return <TextBox {...submitKey} {...props} {...useFormField<string>(props.name)} />;
 }

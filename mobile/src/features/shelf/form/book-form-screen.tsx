@@ -1,9 +1,9 @@
 import type { ShelfStatus } from '@journal/domain/documents';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ChipTrack } from '../../../ui/chip-track.tsx';
 import { CoverLineField } from '../../../ui/form/cover-line-field.tsx';
-import { Field, useFormField } from '../../../ui/form/field.tsx';
+import { Field, useFormField, type FormField } from '../../../ui/form/field.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { IsbnField } from '../../../ui/form/isbn-field.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
@@ -46,11 +46,13 @@ export function BookFormScreen(): ReactNode {
 }
 
 function StatusField(): ReactNode {
-  const { value, setValue } = useFormField<ShelfStatus>('status');
+  return <Statuses {...useFormField<ShelfStatus>('status')} />;
+}
 
+const Statuses = memo(function Statuses({ value, setValue }: FormField<ShelfStatus>): ReactNode {
   return (
     <Field label="Status">
       <ChipTrack choices={STATUS_CHOICES} chosen={value} onChoose={setValue} />
     </Field>
   );
-}
+});

@@ -1,10 +1,10 @@
 import type { BookValues } from '@journal/domain/book-form';
 import { Image } from 'expo-image';
-import { useFormikContext } from 'formik';
+import { useFormikContext, type FormikHelpers } from 'formik';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BookCover, COVER_RATIO } from '../../../ui/book-cover.tsx';
 import { Button } from '../../../ui/button.tsx';
@@ -19,6 +19,16 @@ const COVER_WIDTH = 96;
 export function CoverField({ bookId = 'new' }: { bookId: string | undefined }): ReactNode {
   const { values, setValues } = useFormikContext<BookValues>();
   const { title, coverImageKey, newCoverUri } = values;
+
+  return <Cover {...{ bookId, title, coverImageKey, newCoverUri, setValues }} />;
+}
+
+type CoverProps = Pick<BookValues, 'title' | 'coverImageKey' | 'newCoverUri'> & {
+  bookId: string;
+  setValues: FormikHelpers<BookValues>['setValues'];
+};
+
+const Cover = memo(function Cover({ bookId, title, coverImageKey, newCoverUri, setValues }: CoverProps): ReactNode {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
   function replaceWith(uri: string | null): void {
@@ -55,7 +65,7 @@ export function CoverField({ bookId = 'new' }: { bookId: string | undefined }): 
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { alignItems: 'center', rowGap: SPACE.sm },
