@@ -13,3 +13,8 @@ export function draftSetting<Values>(draftKey: string): Setting<Draft<Values> | 
 export function forgetDraft(writer: Writer, draftKey: string): Promise<void> {
   return writer.saveSetting(draftSetting(draftKey), null);
 }
+
+/** Each member has one draft of a new check-in, and one of each that is being edited. */
+export function checkInDraftKey(memberId: string, checkInId: string = 'new'): string {
+  return `check-in:${checkInId}:${memberId}`;
+}

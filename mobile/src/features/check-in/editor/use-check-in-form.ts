@@ -7,7 +7,7 @@ import { UserError } from '../../../journal/failure.ts';
 import { useStore } from '../../../journal/journal.ts';
 import { useMembers } from '../../../journal/members.ts';
 import { useServices } from '../../../services.ts';
-import { forgetDraft } from '../../../store/drafts.ts';
+import { checkInDraftKey, forgetDraft } from '../../../store/drafts.ts';
 import type { Writer } from '../../../store/writer.ts';
 import type { FormOptions } from '../../../ui/form/use-form.ts';
 import { useAction } from '../../../ui/use-action.ts';
@@ -27,7 +27,7 @@ export function useCheckInForm({ member, values, edited }: Opening): CheckInForm
 
   const schema = checkInFormSchema({ memberId, members, nowMs: clock.nowMs });
   const zone = edited ? zoneOf(edited.checkIn, clock.zone) : clock.zone;
-  const draftKey = `check-in:${edited?.checkIn.id ?? 'new'}:${memberId}`;
+  const draftKey = checkInDraftKey(memberId, edited?.checkIn.id);
 
   async function add(writer: Writer, sitting: Sitting): Promise<void> {
     await saveSitting(writer, sitting, zone);

@@ -3,14 +3,16 @@ import type { ReactNode } from 'react';
 import { Button } from '../../../ui/button.tsx';
 import { Row } from '../../../ui/layout.tsx';
 import type { BookDetail } from '../data/book-detail.ts';
+import { useReadBook } from './use-read-book.ts';
 
 export function BookFooter({ detail }: { detail: BookDetail }): ReactNode {
   const router = useRouter();
+  const readBook = useReadBook(detail.book.id);
   const params = { bookId: detail.book.id };
 
   return (
     <Row stacks gap="sm">
-      <Button grow label={readLabel(detail)} onPress={() => router.navigate({ pathname: '/check-in', params })} />
+      <Button grow label={readLabel(detail)} onPress={readBook} />
       <Button kind="secondary" label="New excerpt" onPress={() => router.navigate({ pathname: '/excerpt', params })} />
     </Row>
   );
