@@ -4,7 +4,7 @@ import { LIMITS } from '../limits.ts';
 import { readerIdsOf } from '../readers.ts';
 import { blankNotesFor } from './books.ts';
 import { withMark } from './pages.ts';
-import { spanUntil, USUAL_LENGTH_MIN } from './span.ts';
+import { spanOf, spanUntil, USUAL_LENGTH_MIN } from './span.ts';
 import type { CheckInValues, ChosenBook } from './values.ts';
 
 const USUALLY_READ_TO_UNTIL_AGE = 7;
@@ -39,7 +39,7 @@ type Saved = Readers & Pick<CheckIn, 'thoughts'> & { book: ChosenBook | undefine
 
 export function savedValues(checkIn: CheckIn, { book, thoughts, ...readers }: Saved): CheckInValues {
   const values: CheckInValues = {
-    span: { startMs: Date.parse(checkIn.startAt), endMs: Date.parse(checkIn.endAt) },
+    span: spanOf(checkIn),
     timer: 'unused',
     books: book ? [book] : [],
     bookChoice: 'single',

@@ -1,9 +1,10 @@
+import { difference } from 'es-toolkit/array';
 import { MINUTE_MS, type Zone } from '../days.ts';
 import type { CheckIn, FieldsOf } from '../documents.ts';
 import { addingReaders, readerIdsOf, removingReaders } from '../readers.ts';
 import { changedFields } from '../sync/changes.ts';
 import type { BookRead, Sitting } from './form.ts';
-import { lengthMinOf, timeFieldsOf, type Span } from './span.ts';
+import { lengthMinOf, spanOf, timeFieldsOf, type Span } from './span.ts';
 
 type CheckInFields = FieldsOf<'checkin'>;
 type ReadingFields = Omit<CheckInFields, 'createdAt' | 'sittingId' | 'thoughts'>;
@@ -50,6 +51,22 @@ export function editedFields(opened: Sitting, saved: Sitting, zone: Zone): Parti
 
   // The editor showed nothing of an unknown book, so its pages and mark would otherwise pass to the new one unseen.
   return 'bookId' in changes ? { ...changes, ...bookFieldsOf(saved) } : changes;
+}
+
+/** What the same edit changes in another book of the sitting: who read, how, and when. */
+export function sharedChanges(other: CheckIn, opened: Sitting, saved: Sitting, zone: Zone): Partial<CheckInFields> {
+  // The books stay back to back: earlier ones follow the edited one's start, and later ones its end.
+  const { startMs, endMs } = spanOf(other);
+  const followed = startMs < opened.span.startMs ? 'startMs' : 'endMs';
+  const movedMs = saved.span[followed] - opened.span[followed];
+  const times = movedMs === 0 ? {} : timeFieldsOf({ startMs: startMs + movedMs, endMs: endMs + movedMs }, zone);
+
+  return {
+    ...times,
+    ...addingReaders(difference(saved.readerIds, opened.readerIds)),
+    ...removingReaders(difference(opened.readerIds, saved.readerIds)),
+    ...changedFields({ mode: opened.mode }, { mode: saved.mode }),
+  };
 }
 
 /** The clock that a check-in was logged by. The phone's own is preferred, since it knows when clocks change. */

@@ -15,6 +15,10 @@ export function lengthMinOf({ startMs, endMs }: Span): number {
   return durationMinOf(startMs, endMs);
 }
 
+export function spanOf({ startAt, endAt }: TimeFields): Span {
+  return { startMs: Date.parse(startAt), endMs: Date.parse(endAt) };
+}
+
 export function timeFieldsOf(span: Span, zone: Zone): TimeFields {
   const { startMs, endMs } = span;
   return { startAt: toIso(startMs), endAt: toIso(endMs), utcOffsetMin: zone(startMs), durationMin: lengthMinOf(span) };

@@ -14,13 +14,15 @@ import { chosenBook } from './chosen-books.ts';
 
 const RECENT_BOOKS = 12;
 
+/** A saved check-in, and every one of its sitting, itself included. */
+export type Edited = { checkIn: CheckIn; sitting: CheckIn[] };
+
 export type Opening = {
   member: Member;
   values: CheckInValues;
   /** The books that it opens with come first. */
   recentBooks: BookSummary[];
-  /** When a saved check-in is edited: that one, and how many its sitting has. */
-  edited?: { checkIn: CheckIn; sittingSize: number };
+  edited?: Edited;
 };
 
 /** `bookId` is a book to read again, in place of the last sitting's. */
@@ -57,7 +59,7 @@ export async function openSaved(db: Database, viewer: Member, id: string): Promi
   const { thoughts } = thoughtsHolder(checkIn, sitting);
 
   const values = savedValues(checkIn, { member, members, book, thoughts });
-  return { ...openingOf(member, values, recentBooks), edited: { checkIn, sittingSize: sitting.length } };
+  return { ...openingOf(member, values, recentBooks), edited: { checkIn, sitting } };
 }
 
 function openingOf(member: Member, values: CheckInValues, recentBooks: BookSummary[]): Opening {

@@ -4,10 +4,10 @@ import { aCheckIn, dad, leo, mia } from '../../../../test/journal.ts';
 import { overlappingReaderIds } from './overlaps.ts';
 
 /** Mia and Dad read from 19:20 to 19:40 UTC. */
-async function whoOverlaps(checkIn, exceptId?) {
+async function whoOverlaps(checkIn, exceptSittingId?) {
   const { store } = await miasEditor([checkIn]);
   const span = spanFrom(Date.parse('2027-03-01T19:20Z'), 20);
-  return overlappingReaderIds(store.db, { readerIds: [mia.id, dad.id], span, exceptId });
+  return overlappingReaderIds(store.db, { readerIds: [mia.id, dad.id], span, exceptSittingId });
 }
 
 test('a co-reader’s check-in overlaps', async () => {

@@ -1,7 +1,9 @@
 import type { Sitting } from '@journal/domain/check-in/form';
 import { readersToShelveFor, readersWhoDidNotFinish } from '@journal/domain/check-in/shelving';
-import { checkInsOf, editedFields, thoughtsHolder } from '@journal/domain/check-in/sitting';
+import { checkInsOf, editedFields, sharedChanges, thoughtsHolder } from '@journal/domain/check-in/sitting';
 import type { Zone } from '@journal/domain/days';
+import type { CheckIn } from '@journal/domain/documents';
+import { difference } from 'es-toolkit/array';
 import { findDocument } from '../../../store/documents.ts';
 import { sittingOf } from '../../../store/sittings.ts';
 import type { Writer } from '../../../store/writer.ts';
@@ -18,13 +20,14 @@ export async function saveSitting(writer: Writer, sitting: Sitting, zone: Zone):
 type Edit = { id: string; memberId: string; opened: Sitting; saved: Sitting; zone: Zone };
 
 /** `gone` if another phone deleted the check-in while it was being edited. */
-export async function saveEdit(writer: Writer, { id, memberId, opened, saved, zone }: Edit): Promise<'saved' | 'gone'> {
+export async function saveEdit(writer: Writer, edit: Edit): Promise<'saved' | 'gone'> {
+  const { id, memberId, opened, saved, zone } = edit;
   const checkIn = await findDocument(writer.db, 'checkin', id);
   if (!checkIn) return 'gone';
 
+  const sitting = await sittingOf(writer.db, memberId, checkIn);
   if (saved.thoughts !== opened.thoughts) {
-    const holder = thoughtsHolder(checkIn, await sittingOf(writer.db, memberId, checkIn));
-    await writer.edit('checkin', [holder.id], { thoughts: saved.thoughts });
+    await writer.edit('checkin', [thoughtsHolder(checkIn, sitting).id], { thoughts: saved.thoughts });
   }
   await writer.edit('checkin', [id], editedFields(opened, saved, zone));
 
@@ -33,5 +36,15 @@ export async function saveEdit(writer: Writer, { id, memberId, opened, saved, zo
     await shelve(writer, readersToShelveFor(opened, saved), [book]);
     await unfinish(writer, readersWhoDidNotFinish(opened, saved), book.id);
   }
+
+  for (const other of sitting.filter((each) => each.id !== id)) await shareEdit(writer, other, edit);
   return 'saved';
+}
+
+async function shareEdit(writer: Writer, other: CheckIn, { opened, saved, zone }: Edit): Promise<void> {
+  await writer.edit('checkin', [other.id], sharedChanges(other, opened, saved, zone));
+  if (!other.bookId) return;
+
+  const addedIds = difference(saved.readerIds, opened.readerIds);
+  await shelve(writer, addedIds, [{ id: other.bookId, readToEnd: other.readToEnd ?? false }]);
 }

@@ -49,12 +49,13 @@ function Editor({ opening }: { opening: Opening }): ReactNode {
     <DraftFormScreen title={titleFor(member)} {...form}>
       {edited ? <EditNotices {...edited} /> : <TimerNotice memberId={member.id} />}
       <TimeField zone={zone} accessory={!edited && <TimerButton memberId={member.id} />} />
-      <OverlapNotice memberId={member.id} exceptId={edited?.checkIn.id} />
+      <OverlapNotice memberId={member.id} edited={edited} />
       <BooksField member={member} recentBooks={recentBooks} />
       <CoReadersField memberId={member.id} />
       <ModeField />
       <NotesFields />
-      {edited && <DeleteCheckInButton member={member} id={edited.checkIn.id} />}
+      {edited && <DeleteCheckInButton member={member} checkIns={[edited.checkIn]} />}
+      {edited && edited.sitting.length > 1 && <DeleteCheckInButton member={member} checkIns={edited.sitting} />}
     </DraftFormScreen>
   );
 }
