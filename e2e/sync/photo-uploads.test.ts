@@ -5,7 +5,7 @@ import { listPhotoRefusals } from '../../mobile/src/store/photos.ts';
 import { addBook, stored } from '../../mobile/test/open-test-store.ts';
 import { addBookWithCover, isOnServer, reachesPhone, reachesServer, takePhoto } from './support/covers.ts';
 import { eventually, ownerPhone, serverForTests, syncAll, twoPhones } from './support/phone.ts';
-import { delivered, hanging, lostReply, lostRequest } from './support/wire.ts';
+import { delivered, hanging, lostReply, lostRequest, portal } from './support/wire.ts';
 
 const server = await serverForTests();
 
@@ -42,6 +42,15 @@ describe('the queue', () => {
     mum.services.databases.kill();
     await mum.restartApp();
     await mum.sync();
+
+    await reachesServer(mum, key);
+  });
+
+  test('a Wi-Fi portal’s 200 does not pass for an upload', async () => {
+    const mum = await ownerPhone(server);
+    void mum.wire.next('.jpg', portal(200));
+
+    const { key } = await addBookWithCover(mum);
 
     await reachesServer(mum, key);
   });
