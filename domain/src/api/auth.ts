@@ -1,19 +1,18 @@
 import { z } from 'zod';
 import { familySchema } from './families.ts';
+import { typedTextSchema } from './typed-text.ts';
 
 const NOT_AN_ADDRESS = 'Enter an email address, such as name@example.com.';
+const NOT_A_CODE = 'The code has six digits.';
 
-// NFKC turns the full-width letters and digits of Chinese and Japanese keyboards into plain ones.
-export const emailSchema = z
-  .string()
-  .overwrite((typed) => typed.normalize('NFKC').replace(/\s/g, '').toLowerCase())
+export const emailSchema = typedTextSchema(NOT_AN_ADDRESS)
+  .toLowerCase()
   .max(254, NOT_AN_ADDRESS)
   .pipe(z.email(NOT_AN_ADDRESS));
 
-export const emailedCodeSchema = z
-  .string()
-  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'The code has six digits.');
+export const emailedCodeSchema = typedTextSchema(NOT_A_CODE)
+  .overwrite((typed) => typed.replaceAll('-', ''))
+  .regex(/^\d{6}$/, NOT_A_CODE);
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const verifyRequestSchema = z.object({ email: emailSchema, code: emailedCodeSchema });

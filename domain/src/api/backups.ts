@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const backupSchema = z.object({ id: z.uuid(), createdAt: z.iso.datetime() });
+const backupSchema = z.object({ id: z.uuid(), createdAt: z.iso.datetime() });
 export type Backup = z.infer<typeof backupSchema>;
 
 /** The newest comes first. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Each value is within a book document's limits. */
-export const catalogueBookSchema = z.object({
+const catalogueBookSchema = z.object({
   title: z.string(),
   author: z.string().nullable(),
   publisher: z.string().nullable(),

@@ -1,12 +1,12 @@
 import { z } from 'zod';
+import { typedTextSchema } from './typed-text.ts';
 
 export const JOIN_CODE_LENGTH = 6;
+const NOT_A_JOIN_CODE = 'The code has six letters and digits.';
 
-export const joinCodeSchema = z
-  .string()
-  .max(100)
-  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase())
-  .regex(/^[A-Z\d]{6}$/, 'The code has six letters and digits.');
+export const joinCodeSchema = typedTextSchema(NOT_A_JOIN_CODE)
+  .overwrite((typed) => typed.replaceAll('-', '').toUpperCase())
+  .regex(/^[A-Z\d]{6}$/, NOT_A_JOIN_CODE);
 
 /** The server alone writes this. It is no synced document. */
 export const familySchema = z.object({
