@@ -1,5 +1,6 @@
+import { countBy, range } from 'es-toolkit';
 import { someFeedback } from '../../test/documents.ts';
-import { serverForThisFile } from '../../test/server-fixtures.ts';
+import { serverForThisFile, serverForThisTest } from '../../test/server-fixtures.ts';
 import { newOwner, type Parent } from '../../test/sign-in.ts';
 
 const server = await serverForThisFile();
@@ -45,4 +46,13 @@ test('feedback that arrives while mail is down is mailed when it is back', async
   server.mailer.isDown = false;
 
   await expect.poll(() => feedbackMailedBy(parent), { timeout: 30_000, interval: 250 }).toHaveLength(1);
+});
+
+test('one family cannot flood the queue that everyone’s feedback waits in', async () => {
+  const parent = await newOwner(await serverForThisTest());
+  await parent.push(range(99).map(() => someFeedback(parent)));
+
+  const { verdicts } = await parent.push(range(3).map(() => someFeedback(parent)));
+
+  expect(countBy(verdicts, (verdict) => verdict.status)).toEqual({ accepted: 1, refused: 2 });
 });

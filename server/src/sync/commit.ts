@@ -8,7 +8,7 @@ import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { DbTransaction } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
 import type { FamilyRow } from '../families/family.ts';
-import { documentsWithIds } from './find-documents.ts';
+import { storedBytesOf } from './find-documents.ts';
 import { announce } from './news.ts';
 
 type DocumentRow = Insertable<Tables['documents']>;
@@ -39,8 +39,7 @@ export async function commit(trx: DbTransaction, family: FamilyRow, documents: S
 /** Must run before the rows are stored, while those that they replace are still there. */
 function journalBytesAfter(family: FamilyRow, rows: DocumentRow[]): RawBuilder<number> {
   const ids = rows.map((row) => row.id);
-  const replacedBytes = sql`select coalesce(sum(size_bytes), 0) from ${documentsWithIds(family.id, ids)}`;
-  return sql`${family.journalBytes + sumBy(rows, (row) => row.sizeBytes)} - (${replacedBytes})`;
+  return sql`${family.journalBytes + sumBy(rows, (row) => row.sizeBytes)} - ${storedBytesOf(family.id, ids)}`;
 }
 
 function toRow(document: SyncedDocument, seq: number): DocumentRow {

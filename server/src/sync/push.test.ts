@@ -1,6 +1,6 @@
 import { LIMITS } from '@journal/domain/limits';
-import { range } from 'es-toolkit';
-import { aBook, aDocument, aMember, deleted, edited } from '../../test/documents.ts';
+import { chunk, range } from 'es-toolkit';
+import { aBook, aDocument, aMember, anExcerpt, deleted, edited } from '../../test/documents.ts';
 import { serverForThisFile } from '../../test/server-fixtures.ts';
 import { newOwner, type Parent } from '../../test/sign-in.ts';
 import { JOURNAL_LIMIT_MB } from './judge.ts';
@@ -116,6 +116,12 @@ test.each([
   ['a __proto__ key', '"__proto__":{"deleted":true}'],
   ['a __proto__ key further in', '"extra":{"__proto__":{}}'],
   ['a number too large to hold', '"extra":1e999'],
+  [
+    'a thousand fields',
+    range(1_000)
+      .map((index) => `"field${index}":0`)
+      .join(),
+  ],
   ['endless nesting', `"extra":${'['.repeat(20_000)}${']'.repeat(20_000)}`],
 ])('a document with %s is refused, and the next is taken', async (_, field) => {
   const bad = JSON.stringify(aBook(parent)).replace('{', `{${field},`);
@@ -153,6 +159,25 @@ test('a push of too many documents is refused with the limit', async () => {
   const documents = range(LIMITS.documentsPerPush + 1).map(() => aBook(parent));
 
   await expect(parent.push(documents)).rejects.toThrow('The limit is 500.');
+});
+
+test('a small push cannot make the server load and send back a large document 500 times', async () => {
+  const book = aBook(parent, { blurb: '爱'.repeat(60_000) });
+  await parent.push([book]);
+
+  const pushing = parent.push(range(LIMITS.documentsPerPush).map(() => ({ id: book.id })));
+
+  await expect(pushing).rejects.toThrow('up to 16 MB');
+});
+
+test('a full push can delete the longest excerpts that the app saves', async () => {
+  const longest = { text: '🦊'.repeat(LIMITS.excerptText), note: '🦊'.repeat(LIMITS.excerptNote) };
+  const excerpts = range(LIMITS.documentsPerPush).map(() => anExcerpt(parent, aMember(parent), longest));
+  for (const batch of chunk(excerpts, 100)) await parent.push(batch);
+
+  const { verdicts } = await parent.push(excerpts.map(deleted));
+
+  expect(verdicts).toEqual(excerpts.map(() => ({ status: 'accepted' })));
 });
 
 describe('a journal at its size limit', () => {
