@@ -4,6 +4,7 @@ import { addingReaders, removingReaders } from '../readers.ts';
 import { deleteDocument, editDocument } from '../sync/changes.ts';
 import type { SyncedDocument } from '../sync/envelope.ts';
 import { mergeDocuments } from '../sync/merge.ts';
+import { RestoreTally } from './restore-tally.ts';
 import { planRestore } from './restore.ts';
 
 const NOTHING = { members: 0, books: 0, checkIns: 0, excerpts: 0, plans: 0, others: 0 };
@@ -13,7 +14,15 @@ const mia = newDocument('member', { name: 'Mia' }, 1_000, MIA);
 const sharedCheckIn = newDocument('checkin', checkInFields(addingReaders([MIA, LEO])));
 
 function plan(backedUp: SyncedDocument[], today: SyncedDocument[]) {
-  return planRestore(backedUp, new Map(today.map((document) => [document.id, document])), 3_000);
+  const documents = new Map(today.map((document) => [document.id, document]));
+  const deletedMemberIds = new Set(
+    today.filter(({ type, deleted }) => type === 'member' && deleted).map(({ id }) => id),
+  );
+  const { writes, returning } = planRestore(backedUp, { documents, deletedMemberIds }, 3_000);
+
+  const tally = new RestoreTally();
+  tally.add(returning);
+  return { writes, summary: tally.summary() };
 }
 
 /** What a phone that holds `current` has once the restore reaches it. */

@@ -1,33 +1,39 @@
-import type { RestoreSummary } from '../api/backups.ts';
 import { isLive } from '../documents.ts';
 import { addingReaders, readerIdsOf } from '../readers.ts';
 import { editDocument, putDocument } from '../sync/changes.ts';
 import { fieldsOf, type SyncedDocument } from '../sync/envelope.ts';
 import { ownerIdsOf } from './owners.ts';
 
-type Journal = ReadonlyMap<string, SyncedDocument>;
+/** The family's journal before the restore. */
+export interface Today {
+  /** By id. It need hold only the documents that are being restored. */
+  documents: ReadonlyMap<string, SyncedDocument>;
+  deletedMemberIds: ReadonlySet<string>;
+}
 
 export interface RestorePlan {
   writes: SyncedDocument[];
-  summary: RestoreSummary;
+  /** What the user sees come back. Deleting a member only hides what is theirs, so that returns without a write. */
+  returning: SyncedDocument[];
 }
 
 /**
  * A restore only adds: what is missing or deleted comes back, and so does a reader removed from a check-in. Whatever
- * was added or edited since stays. `journal` has today's copy of each document in the backup, by id.
+ * was added or edited since stays. A backup can be planned in any number of parts.
  */
-export function planRestore(backedUp: SyncedDocument[], journal: Journal, nowMs: number): RestorePlan {
+export function planRestore(backedUp: SyncedDocument[], today: Today, nowMs: number): RestorePlan {
   const writes: SyncedDocument[] = [];
   const returning: SyncedDocument[] = [];
 
   for (const saved of backedUp) {
-    const current = journal.get(saved.id);
+    const current = today.documents.get(saved.id);
     const restored = restoreDocument(saved, current, nowMs);
+    const wasHidden = ownerIdsOf(saved)?.every((memberId) => today.deletedMemberIds.has(memberId));
 
     if (restored !== current) writes.push(restored);
-    if (restored !== current || returnsWithItsMember(saved, journal)) returning.push(restored);
+    if (restored !== current || wasHidden) returning.push(restored);
   }
-  return { writes, summary: summarize(returning) };
+  return { writes, returning };
 }
 
 /** Gives `current` itself when there is nothing to bring back. */
@@ -36,25 +42,4 @@ function restoreDocument(saved: SyncedDocument, current: SyncedDocument | undefi
   if (current.deleted) return putDocument(current, saved, fieldsOf(saved), nowMs);
   if (isLive(saved, 'checkin')) return editDocument(current, addingReaders(readerIdsOf(saved)), nowMs);
   return current;
-}
-
-/** Deleting a member only hides what is theirs, so it needs no write. To the user it comes back all the same. */
-function returnsWithItsMember(saved: SyncedDocument, journal: Journal): boolean {
-  return ownerIdsOf(saved)?.every((memberId) => journal.get(memberId)?.deleted) ?? false;
-}
-
-function summarize(returning: SyncedDocument[]): RestoreSummary {
-  const summary = { members: 0, checkIns: 0, excerpts: 0, plans: 0, others: 0 };
-  const bookIds = new Set<string>();
-
-  for (const document of returning) {
-    if (isLive(document, 'shelfEntry')) bookIds.add(document.bookId);
-    else if (document.type === 'book') bookIds.add(document.id);
-    else if (document.type === 'member') summary.members += 1;
-    else if (document.type === 'checkin') summary.checkIns += 1;
-    else if (document.type === 'excerpt') summary.excerpts += 1;
-    else if (document.type === 'plan') summary.plans += 1;
-    else summary.others += 1;
-  }
-  return { ...summary, books: bookIds.size };
 }

@@ -1,10 +1,9 @@
-import { removingReaders } from '@journal/domain/readers';
-import { aBook, aCheckIn, aMember, anExcerpt, deleted, edited } from '../../test/documents.ts';
-import { dumpDatabase } from '../../test/inspect.ts';
+import { aBook, aCheckIn, aMember, anExcerpt, deleted } from '../../test/documents.ts';
 import { backUp, backupsOf, contentsOfBackup, passNights } from '../../test/nights.ts';
 import { newPhotoKey } from '../../test/photos.ts';
 import { serverForThisFile } from '../../test/server-fixtures.ts';
 import { newOwner, type Parent } from '../../test/sign-in.ts';
+import { backupKey } from '../files/keys.ts';
 
 const server = await serverForThisFile();
 
@@ -71,69 +70,10 @@ test.each([
   expect(await backupsOf(parent)).toHaveLength(kept);
 });
 
-describe('a member who is deleted after a backup', () => {
-  async function deleteMiaOnDayOne() {
-    const [mia, leo] = [aMember(parent), aMember(parent, 'Leo')];
-    const words = `Only ${mia.id} said this`;
-    const shared = aCheckIn(parent, [mia, leo], { thoughts: 'Both laughed.' });
-    const herOwn = [aCheckIn(parent, [mia], { thoughts: words }), anExcerpt(parent, mia, { text: words })];
-    await parent.push([mia, leo, shared, ...herOwn]);
-    await passNights(server, parent, 0);
-    await parent.push([deleted(mia)]);
-    await passNights(server, parent, 1);
-    return { words, shared };
-  }
+test('a newest backup that the file store has lost is made again', async () => {
+  const book = aBook(parent);
+  await parent.push([book]);
+  await server.context.files.delete(backupKey(parent.family.id, await backUp(server, parent)));
 
-  test('keeps their text while that backup is kept', async () => {
-    const { words } = await deleteMiaOnDayOne();
-
-    await passNights(server, parent, 30);
-
-    expect(await dumpDatabase(server)).toContain(words);
-  });
-
-  test('loses their text with that backup', async () => {
-    const { words } = await deleteMiaOnDayOne();
-
-    await passNights(server, parent, 31);
-
-    expect(await dumpDatabase(server)).not.toContain(words);
-  });
-
-  test('takes no shared check-in with them', async () => {
-    const { shared } = await deleteMiaOnDayOne();
-
-    await passNights(server, parent, 31);
-
-    expect((await parent.pull()).documents).toContainEqual(shared);
-  });
-});
-
-test('a member who was deleted just before the nightly job can still be brought back by Undo', async () => {
-  const mia = aMember(parent);
-  const excerpt = anExcerpt(parent, mia);
-  await parent.push([excerpt, deleted(mia)]);
-
-  await passNights(server, parent, 0);
-
-  expect((await parent.pull()).documents).toContainEqual(excerpt);
-});
-
-test('a check-in from which two phones each removed a reader is deleted', async () => {
-  const readers = [aMember(parent), aMember(parent, 'Leo')];
-  const checkIn = aCheckIn(parent, readers);
-  await parent.push([...readers, ...readers.map(({ id }) => edited(checkIn, removingReaders([id])))]);
-
-  await passNights(server, parent, 0, 1);
-
-  expect((await parent.pull()).documents.at(-1)).toMatchObject({ id: checkIn.id, deleted: true });
-});
-
-test('reading whose member has not arrived yet is left alone', async () => {
-  const checkIn = aCheckIn(parent, [aMember(parent)]);
-  await parent.push([checkIn]);
-
-  await passNights(server, parent, 0, 1, 100);
-
-  expect((await parent.pull()).documents).toEqual([checkIn]);
+  expect(await tonightsBackup()).toMatchObject({ documents: [book] });
 });

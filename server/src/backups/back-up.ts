@@ -8,7 +8,7 @@ import type { Db } from '../db/database.ts';
 import { lockFamily } from '../families/family.ts';
 import { backupKey } from '../files/keys.ts';
 import { journalJson } from '../journal/journal-json.ts';
-import { photoKeysInJournal, selectJournal } from '../journal/read-journal.ts';
+import { photoKeysInJournal } from '../journal/read-journal.ts';
 
 /**
  * Counted from the night on which a newer backup is made. Counted from its own date, a family that came back after a
@@ -19,19 +19,15 @@ const KEPT_FOR_MS = 30 * DAY_MS;
 interface Snapshot {
   gzippedJson: Buffer;
   seq: number;
-  memberIds: string[];
   photoKeys: string[];
 }
 
 export async function backUpIfChanged({ clock, db, files }: Context, familyId: string): Promise<void> {
-  if ((await highestSeq(db, 'documents', familyId)) === (await highestSeq(db, 'backups', familyId))) return;
+  if ((await highestSeq(db, 'documents', familyId)) <= (await highestSeq(db, 'backups', familyId))) return;
 
   const id = randomUUID();
   const nowMs = clock.nowMs();
-  const { gzippedJson, ...contents } = await db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute((trx) => takeSnapshot(trx, familyId, nowMs));
+  const { gzippedJson, ...contents } = await takeSnapshot(db, familyId, nowMs);
 
   // The file comes first, so that no backup is ever listed without one.
   await files.put(backupKey(familyId, id), gzippedJson);
@@ -53,6 +49,21 @@ export async function backUpIfChanged({ clock, db, files }: Context, familyId: s
   });
 }
 
+/** The file store may have been restored from an older copy, and a quiet family would get no other backup. */
+export async function remakeNewestBackupIfLost({ db, files }: Context, familyId: string): Promise<void> {
+  const newest = await db
+    .selectFrom('backups')
+    .select(['id', 'seq', 'createdAt'])
+    .where('familyId', '=', familyId)
+    .where('expiresAt', 'is', null)
+    .executeTakeFirst();
+  if (!newest || (await files.exists(backupKey(familyId, newest.id)))) return;
+
+  const snapshot = await takeSnapshot(db, familyId, newest.createdAt.getTime());
+  const isUnchanged = snapshot.seq <= newest.seq;
+  if (isUnchanged) await files.put(backupKey(familyId, newest.id), snapshot.gzippedJson);
+}
+
 export async function removeExpiredBackups({ clock, db, files }: Context, familyId: string): Promise<void> {
   const expired = await db
     .selectFrom('backups')
@@ -68,7 +79,7 @@ export async function removeExpiredBackups({ clock, db, files }: Context, family
 }
 
 /** How far a family's documents, or its backups of them, have got. 0 if it has none. */
-export async function highestSeq(db: Db, table: 'documents' | 'backups', familyId: string): Promise<number> {
+async function highestSeq(db: Db, table: 'documents' | 'backups', familyId: string): Promise<number> {
   const newest = await db
     .selectFrom(table)
     .select('seq')
@@ -79,12 +90,13 @@ export async function highestSeq(db: Db, table: 'documents' | 'backups', familyI
   return newest?.seq ?? 0;
 }
 
-async function takeSnapshot(db: Db, familyId: string, nowMs: number): Promise<Snapshot> {
-  const members = await selectJournal(db, familyId).select('id').where('type', '=', 'member').execute();
-  return {
-    gzippedJson: await pipeline(journalJson(db, familyId, nowMs), createGzip(), buffer),
-    seq: await highestSeq(db, 'documents', familyId),
-    memberIds: members.map((member) => member.id),
-    photoKeys: await photoKeysInJournal(db, familyId),
-  };
+function takeSnapshot(db: Db, familyId: string, nowMs: number): Promise<Snapshot> {
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (trx) => ({
+      gzippedJson: await pipeline(journalJson(trx, familyId, nowMs), createGzip(), buffer),
+      seq: await highestSeq(trx, 'documents', familyId),
+      photoKeys: await photoKeysInJournal(trx, familyId),
+    }));
 }

@@ -1,48 +1,66 @@
-import { deleteDocument } from '@journal/domain/sync/changes';
-import { difference } from 'es-toolkit';
+import { hasLostAReader } from '@journal/domain/readers';
+import type { SyncedDocument } from '@journal/domain/sync/envelope';
+import { omit } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { lockFamily } from '../families/family.ts';
-import { commit } from '../sync/commit.ts';
-import { highestSeq } from './back-up.ts';
+import { readInBatches, selectDeletedMemberIds } from '../journal/read-journal.ts';
 
 /**
- * Deleting a member leaves their documents in place, so that a restore brings them back whole. Once no backup holds the
- * member, this deletes what was theirs alone, and check-ins that have no reader left, here and on every phone.
+ * Deleting a member leaves their documents in place, so that a restore brings them back whole. Once no backup could,
+ * the server forgets what was theirs alone, and check-ins that have no reader left.
+ *
+ * It writes no tombstones, because phones may know better: one may have shared such a check-in while offline, or this
+ * database may be an old copy from before the member was restored. What phones push then simply comes back.
  */
-export function forgetDeletedMembers({ clock, db }: Context, familyId: string): Promise<void> {
+export function forgetDeletedMembers({ db }: Context, familyId: string): Promise<void> {
   return db.transaction().execute(async (trx) => {
-    const family = await lockFamily(trx, familyId);
-    if (!family) return;
+    await lockFamily(trx, familyId);
+    const ownerless = await ownerlessInEveryBackup(trx, familyId);
+    if (ownerless.length === 0) return;
 
-    // What changed since the last backup waits a night, since someone may be about to tap Undo.
-    const settledSeq = await highestSeq(trx, 'backups', familyId);
-    const forgottenIds = await deletedMembersInNoBackup(trx, familyId, settledSeq);
+    for await (const batch of readInBatches(trx, familyId, ownerless)) {
+      for (const document of batch) await forget(trx, document);
+    }
 
-    const ownerless = await trx
-      .selectFrom('documents')
-      .select('body')
-      .where('familyId', '=', familyId)
-      .where('seq', '<=', settledSeq)
-      .where((eb) => eb('ownerIds', '<@', eb.val(forgottenIds)))
+    await trx
+      .updateTable('families')
+      .set({ journalBytes: sql`(select coalesce(sum(size_bytes), 0) from documents where family_id = ${familyId})` })
+      .where('id', '=', familyId)
       .execute();
-
-    const tombstones = ownerless.map(({ body }) => deleteDocument(body, clock.nowMs()));
-    if (tombstones.length > 0) await commit(trx, family, tombstones);
   });
 }
 
-async function deletedMembersInNoBackup(db: Db, familyId: string, upToSeq: number): Promise<string[]> {
-  const backups = await db.selectFrom('backups').select('memberIds').where('familyId', '=', familyId).execute();
-  const deleted = await db
+/** The documents that had lost their last member before the oldest backup was made, and have not changed since. */
+function ownerlessInEveryBackup(db: Db, familyId: string): Promise<{ id: string }[]> {
+  const oldestBackupSeq = sql<number>`(select min(seq) from backups where family_id = ${familyId})`;
+  const forgottenMemberIds = selectDeletedMemberIds(db, familyId).where('seq', '<=', oldestBackupSeq);
+
+  return db
     .selectFrom('documents')
     .select('id')
-    .where((eb) => eb.and({ familyId, type: 'member', isDeleted: true }))
-    .where('seq', '<=', upToSeq)
+    .where('familyId', '=', familyId)
+    .where('seq', '<=', oldestBackupSeq)
+    .where(sql<boolean>`owner_ids <@ array(${forgottenMemberIds})`)
     .execute();
+}
 
-  return difference(
-    deleted.map((member) => member.id),
-    backups.flatMap((backup) => backup.memberIds),
-  );
+/** A check-in that has lost a reader loses only its text, since a phone that is offline may still count it for them. */
+async function forget(db: Db, document: SyncedDocument): Promise<void> {
+  const { id, familyId } = document;
+
+  if (!hasLostAReader(document)) {
+    await db
+      .deleteFrom('documents')
+      .where((eb) => eb.and({ id, familyId }))
+      .execute();
+  } else if (document.thoughts) {
+    const body = JSON.stringify(omit(document, ['thoughts']));
+    await db
+      .updateTable('documents')
+      .set({ body, sizeBytes: Buffer.byteLength(body) })
+      .where((eb) => eb.and({ id, familyId }))
+      .execute();
+  }
 }

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { LIMITS } from '@journal/domain/limits';
 import { chunk, range } from 'es-toolkit';
 import { aBook, aCheckIn, aMember, deleted } from '../../test/documents.ts';
@@ -110,6 +111,29 @@ test('a restore does not let a removed adult back in', async () => {
   await restore(owner, backupId);
 
   expect((await partner.sendToFamily('GET', '/adults')).error?.code).toBe('family-access-lost');
+});
+
+test('a backup that expires while it is being fetched restores nothing', async () => {
+  const { backupId } = await backUpThenDeleteABook();
+  const { files } = server.context;
+  const bytes = await files.getBytes(backupKey(owner.family.id, backupId));
+  vi.spyOn(files, 'getStream').mockImplementationOnce(async () => {
+    await passNights(server, owner, 1, 31);
+    return Readable.from([bytes]);
+  });
+
+  expect((await restore(owner, backupId)).error?.code).toBe('not-found');
+});
+
+test('text with every kind of line end comes back as it was', async () => {
+  const book = aBook(owner, { title: 'One\ntwo\r\nthree\u2028four\u2029[' });
+  await owner.push([book]);
+  const backupId = await backUp(server, owner);
+  await owner.push([deleted(book)]);
+
+  await restore(owner, backupId);
+
+  expect((await owner.pull()).documents).toMatchObject([{ title: book.title }]);
 });
 
 test('only the owner can restore', async () => {

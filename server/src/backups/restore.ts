@@ -1,68 +1,55 @@
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
 import type { RestoreSummary } from '@journal/domain/api/backups';
-import { journalFileSchema } from '@journal/domain/backup/format';
 import { planRestore, type RestorePlan } from '@journal/domain/backup/restore';
-import { HOUR_MS } from '@journal/domain/days';
+import { RestoreTally } from '@journal/domain/backup/restore-tally';
 import type { SyncedDocument } from '@journal/domain/sync/envelope';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
-import { assertOwner, familyOf, lockFamilyOf, type Caller } from '../families/access.ts';
-import { backupKey } from '../files/keys.ts';
-import { readFileIfAny } from '../files/read-files.ts';
-import { ApiError } from '../http/api-error.ts';
+import { familyOf, lockFamilyOf, type Caller } from '../families/access.ts';
+import { selectDeletedMemberIds } from '../journal/read-journal.ts';
 import { commit } from '../sync/commit.ts';
 import { findDocuments } from '../sync/find-documents.ts';
-
-const BACKUP_READS_PER_FAMILY = { name: 'backup-reads', tries: 120, periodMs: HOUR_MS };
+import { assertBackupIsKept, readBackup } from './read-backup.ts';
 
 export async function previewRestore(context: Context, caller: Caller, backupId: string): Promise<RestoreSummary> {
-  const backedUp = await readBackup(context, caller, backupId);
-  const { summary } = await plan(context.db, caller.familyId, backedUp, context.clock.nowMs());
-  return summary;
+  const backup = await readBackup(context, caller, backupId);
+
+  const tally = new RestoreTally();
+  for await (const { returning } of planInBatches(context.db, caller.familyId, backup, context.clock.nowMs())) {
+    tally.add(returning);
+  }
+  return tally.summary();
 }
 
-/** One commit, which reaches every phone as any other does. Repeating it finds nothing more to bring back. */
+/** One transaction, whose commits reach every phone as any others do. Repeating it finds nothing more to bring back. */
 export async function restore(context: Context, caller: Caller, backupId: string): Promise<RestoreSummary> {
-  const backedUp = await readBackup(context, caller, backupId);
+  const backup = await readBackup(context, caller, backupId);
 
   return context.db.transaction().execute(async (trx) => {
-    const family = await lockFamilyOf(trx, caller);
-    const { writes, summary } = await plan(trx, family.id, backedUp, context.clock.nowMs());
+    await lockFamilyOf(trx, caller);
+    // If the nightly job has removed it meanwhile, it has also forgotten reading that this could not bring back.
+    await assertBackupIsKept(trx, caller.familyId, backupId);
 
-    if (writes.length > 0) await commit(trx, family, writes);
-    return summary;
+    const tally = new RestoreTally();
+    for await (const { writes, returning } of planInBatches(trx, caller.familyId, backup, context.clock.nowMs())) {
+      // Each commit moves the family's head, so its row is read afresh.
+      if (writes.length > 0) await commit(trx, await familyOf(trx, caller), writes);
+      tally.add(returning);
+    }
+    return tally.summary();
   });
 }
 
-async function plan(db: Db, familyId: string, backedUp: SyncedDocument[], nowMs: number): Promise<RestorePlan> {
-  const ids = backedUp.map((document) => document.id);
-  return planRestore(backedUp, await findDocuments(db, familyId, ids), nowMs);
-}
+async function* planInBatches(
+  db: Db,
+  familyId: string,
+  backup: AsyncIterable<SyncedDocument[]>,
+  nowMs: number,
+): AsyncGenerator<RestorePlan> {
+  const deletedMembers = await selectDeletedMemberIds(db, familyId).execute();
+  const deletedMemberIds = new Set(deletedMembers.map(({ id }) => id));
 
-async function readBackup({ db, files, rateLimits }: Context, caller: Caller, id: string): Promise<SyncedDocument[]> {
-  const { familyId } = caller;
-  assertOwner(await familyOf(db, caller), caller, 'restore a backup');
-  await rateLimits.spend(BACKUP_READS_PER_FAMILY, familyId);
-
-  const backup = await db
-    .selectFrom('backups')
-    .select('id')
-    .where((eb) => eb.and({ id, familyId }))
-    .executeTakeFirst();
-  const gzippedJson = backup && (await readFileIfAny(files, backupKey(familyId, backup.id)));
-  if (!gzippedJson) throw new ApiError('not-found', 'That backup is no longer kept. Choose another.');
-
-  return parseBackup(gzippedJson, familyId);
-}
-
-async function parseBackup(gzippedJson: Buffer, familyId: string): Promise<SyncedDocument[]> {
-  try {
-    const json = await promisify(gunzip)(gzippedJson);
-    const { documents } = journalFileSchema.parse(JSON.parse(json.toString()));
-    if (documents.some((document) => document.familyId !== familyId)) throw new Error('It is another family’s.');
-    return documents;
-  } catch (cause) {
-    throw new ApiError('internal', 'That backup is damaged, so nothing was changed. Choose another.', { cause });
+  for await (const backedUp of backup) {
+    const ids = backedUp.map(({ id }) => id);
+    yield planRestore(backedUp, { documents: await findDocuments(db, familyId, ids), deletedMemberIds }, nowMs);
   }
 }

@@ -4,7 +4,7 @@ import type { Context } from '../context.ts';
 import type { App } from '../http/app.ts';
 import { previewRestore, restore } from './restore.ts';
 
-const schema = { params: z.object({ backupId: z.uuid() }) };
+const schema = { params: z.object({ backupId: z.uuid().toLowerCase() }) };
 
 export function backupRoutes(family: App, context: Context): void {
   family.get('/backups', async ({ caller }): Promise<BackupsReply> => {

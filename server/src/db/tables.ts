@@ -56,7 +56,6 @@ export interface Tables extends CatalogueTables, PurchaseTables {
     seq: number;
     createdAt: Date;
     expiresAt: Date | null;
-    memberIds: string[];
     photoKeys: string[];
   };
 

@@ -6,10 +6,10 @@ import type { Db } from '../db/database.ts';
 import { assertInFamily, type Caller } from '../families/access.ts';
 import { listFamilyFiles } from '../files/read-files.ts';
 import { journalJson } from '../journal/journal-json.ts';
-import { photoKeysInJournal, selectJournal, typeInBatches } from '../journal/read-journal.ts';
+import { photoKeysInJournal, selectJournal } from '../journal/read-journal.ts';
 import { csv } from './csv.ts';
-import { loadNames } from './names.ts';
-import { bookColumns, checkInColumns, excerptColumns, photoPathInZip } from './sheets.ts';
+import { namedInBatches } from './names.ts';
+import { BOOK_COLUMNS, CHECK_IN_COLUMNS, EXCERPT_COLUMNS, photoPathInZip } from './sheets.ts';
 import { zipStream, type ZipEntry } from './zip-stream.ts';
 
 /** Roughly what the JSON and the CSVs together come to in the zip, for each byte of documents. */
@@ -18,14 +18,13 @@ const ZIPPED_SHARE = 0.2;
 export async function exportJournal(context: Context, caller: Caller): Promise<Readable> {
   const { clock, db } = context;
   const { familyId } = caller;
-  const names = await loadNames(db, familyId);
   const photos = await uploadedPhotos(context, familyId);
 
   const entries = [
     textEntry('journal.json', () => journalJson(db, familyId, clock.nowMs())),
-    textEntry('books.csv', () => csv(bookColumns(names), typeInBatches(db, familyId, 'shelfEntry'))),
-    textEntry('check-ins.csv', () => csv(checkInColumns(names), typeInBatches(db, familyId, 'checkin'))),
-    textEntry('excerpts.csv', () => csv(excerptColumns(names), typeInBatches(db, familyId, 'excerpt'))),
+    textEntry('books.csv', () => csv(BOOK_COLUMNS, namedInBatches(db, familyId, 'shelfEntry'))),
+    textEntry('check-ins.csv', () => csv(CHECK_IN_COLUMNS, namedInBatches(db, familyId, 'checkin'))),
+    textEntry('excerpts.csv', () => csv(EXCERPT_COLUMNS, namedInBatches(db, familyId, 'excerpt'))),
     ...photos.map(photoEntry),
   ];
   return zipStream(entries.map((entry) => whileInFamily(db, caller, entry)));

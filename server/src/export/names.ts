@@ -1,36 +1,44 @@
-import { shelfEntryId, type Book, type DocumentOf, type DocumentType } from '@journal/domain/documents';
+import { ownerIdsOf } from '@journal/domain/backup/owners';
+import { isLive, shelfEntryId, type Book, type DocumentOf } from '@journal/domain/documents';
+import type { SyncedDocument } from '@journal/domain/sync/envelope';
+import { uniq } from 'es-toolkit';
 import type { Db } from '../db/database.ts';
-import { selectJournal, typeInBatches } from '../journal/read-journal.ts';
+import { typeInBatches } from '../journal/read-journal.ts';
+import { findDocuments } from '../sync/find-documents.ts';
 
-/** Turns the ids in a document into what the app shows for them. */
+/** What the app shows for the ids in a document. */
 export interface Names {
   /** Deleted members are left out. */
-  members: (memberIds: string[]) => string;
-  /** The book, if one of these members has it on their shelf. */
-  book: (bookId: string | null | undefined, memberIds: string[]) => Book | undefined;
+  readers: string;
+  /** The book, if one of them has it on their shelf. */
+  book: Book | undefined;
 }
 
-export async function loadNames(db: Db, familyId: string): Promise<Names> {
-  const members = await loadById(db, familyId, 'member');
-  const books = await loadById(db, familyId, 'book');
-  const entries = await selectJournal(db, familyId).select('id').where('type', '=', 'shelfEntry').execute();
-  const entryIds = new Set(entries.map((entry) => entry.id));
-
-  return {
-    members: (memberIds) => memberIds.flatMap((id) => members.get(id)?.name ?? []).join(', '),
-    book: (bookId, memberIds) =>
-      bookId && memberIds.some((id) => entryIds.has(shelfEntryId(id, bookId))) ? books.get(bookId) : undefined,
-  };
-}
-
-async function loadById<T extends DocumentType>(
+export async function* namedInBatches<T extends 'shelfEntry' | 'checkin' | 'excerpt'>(
   db: Db,
   familyId: string,
   type: T,
-): Promise<Map<string, DocumentOf<T>>> {
-  const byId = new Map<string, DocumentOf<T>>();
+): AsyncGenerator<(DocumentOf<T> & Names)[]> {
   for await (const batch of typeInBatches(db, familyId, type)) {
-    for (const document of batch) byId.set(document.id, document);
+    const related = await findDocuments(db, familyId, uniq(batch.flatMap(relatedIdsOf)));
+    yield batch.map((document) => ({ ...document, ...namesFor(document, related) }));
   }
-  return byId;
+}
+
+function relatedIdsOf(document: SyncedDocument): string[] {
+  const { bookId } = document;
+  const memberIds = ownerIdsOf(document) ?? [];
+  if (typeof bookId !== 'string') return memberIds;
+  return [...memberIds, bookId, ...memberIds.map((memberId) => shelfEntryId(memberId, bookId))];
+}
+
+function namesFor(document: SyncedDocument, related: ReadonlyMap<string, SyncedDocument>): Names {
+  const members = (ownerIdsOf(document) ?? []).map((id) => related.get(id)).filter((found) => isLive(found, 'member'));
+  const readers = members.map((member) => member.name).join(', ');
+
+  const book = typeof document.bookId === 'string' ? related.get(document.bookId) : undefined;
+  if (!isLive(book, 'book')) return { readers, book: undefined };
+
+  const isShelved = members.some((member) => isLive(related.get(shelfEntryId(member.id, book.id)), 'shelfEntry'));
+  return { readers, book: isShelved ? book : undefined };
 }

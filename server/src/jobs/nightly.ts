@@ -1,4 +1,4 @@
-import { backUpIfChanged, removeExpiredBackups } from '../backups/back-up.ts';
+import { backUpIfChanged, remakeNewestBackupIfLost, removeExpiredBackups } from '../backups/back-up.ts';
 import { forgetDeletedMembers } from '../backups/forget-members.ts';
 import { forgetExpiredLookups } from '../catalogue/cache.ts';
 import type { Context } from '../context.ts';
@@ -30,6 +30,7 @@ export async function tendFamily(context: Context, familyId: string): Promise<vo
   await removeExpiredBackups(context, familyId);
   await forgetDeletedMembers(context, familyId);
   await backUpIfChanged(context, familyId);
+  await remakeNewestBackupIfLost(context, familyId);
   await removeUnusedFiles(context, familyId);
 }
 

@@ -6,20 +6,25 @@ import type { Db } from '../db/database.ts';
 import type { Tables } from '../db/tables.ts';
 import { findDocuments } from '../sync/find-documents.ts';
 
-const BATCH_SIZE = 500;
+/** A document can be 64,000 characters long, and each download under way holds one batch. */
+const BATCH_SIZE = 100;
 
-/** What a backup and an export hold: every live document, but for feedback and what only deleted members own. */
-export function selectJournal(db: Db, familyId: string): SelectQueryBuilder<Tables, 'documents', object> {
-  const deletedMemberIds = db
+type DocumentQuery<Row> = SelectQueryBuilder<Tables, 'documents', Row>;
+
+export function selectDeletedMemberIds(db: Db, familyId: string): DocumentQuery<{ id: string }> {
+  return db
     .selectFrom('documents')
     .select('id')
     .where((eb) => eb.and({ familyId, type: 'member', isDeleted: true }));
+}
 
+/** What a backup and an export hold: every live document, but for feedback and what only deleted members own. */
+export function selectJournal(db: Db, familyId: string): DocumentQuery<object> {
   return db
     .selectFrom('documents')
     .where((eb) => eb.and({ familyId, isDeleted: false }))
     .where('type', '!=', 'feedback')
-    .where(sql<boolean>`(owner_ids is null or not owner_ids <@ array(${deletedMemberIds}))`);
+    .where(sql<boolean>`(owner_ids is null or not owner_ids <@ array(${selectDeletedMemberIds(db, familyId)}))`);
 }
 
 export async function photoKeysInJournal(db: Db, familyId: string): Promise<string[]> {
@@ -54,7 +59,11 @@ export async function* typeInBatches<T extends DocumentType>(
 }
 
 /** A query for each batch and no cursor, so that a slow download holds no connection. */
-async function* readInBatches(db: Db, familyId: string, listed: { id: string }[]): AsyncGenerator<SyncedDocument[]> {
+export async function* readInBatches(
+  db: Db,
+  familyId: string,
+  listed: { id: string }[],
+): AsyncGenerator<SyncedDocument[]> {
   const allIds = listed.map((row) => row.id);
 
   for (const ids of chunk(allIds, BATCH_SIZE)) {

@@ -93,7 +93,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       seq bigint not null,
       created_at timestamptz not null,
       expires_at timestamptz,
-      member_ids text[] not null,
       photo_keys text[] not null,
       unique (family_id, seq)
     );
