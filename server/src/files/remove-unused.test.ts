@@ -72,6 +72,16 @@ test('a removed cover goes with the last backup that names it', async () => {
   expect([await files.exists(key), await files.exists(keyOfBackup)]).toEqual([false, false]);
 });
 
+test('a file that goes just after it was listed does not fail the night', async () => {
+  const { key } = await uploadPhoto(parent);
+  const goneByNow = files.file(`${key}.part`);
+  vi.spyOn(files, 'listAll').mockResolvedValueOnce({ objects: [goneByNow, files.file(key)] });
+
+  await passNights(server, parent, 31);
+
+  expect(await files.exists(key)).toBe(false);
+});
+
 test('an erased family’s photos and backups all go', async () => {
   await backUpABookWithACover();
 

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@journal/domain/days';
+import type { DriveFile } from 'flydrive';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
@@ -18,8 +19,7 @@ export async function removeUnusedFiles({ clock, db, files }: Context, familyId:
   const usedKeys = await keysInUse(db, familyId);
 
   for (const file of stored.filter(({ key }) => !usedKeys.has(key))) {
-    const { lastModified } = await file.getMetaData();
-    if (lastModified < cutoff) await files.delete(file.key);
+    if (await wasWrittenBefore(file, cutoff)) await files.delete(file.key);
   }
 
   await db
@@ -28,6 +28,16 @@ export async function removeUnusedFiles({ clock, db, files }: Context, familyId:
     .where('uploadedAt', '<', cutoff)
     .where('key', '!=', sql<string>`all(${[...usedKeys]})`)
     .execute();
+}
+
+async function wasWrittenBefore(file: DriveFile, cutoff: Date): Promise<boolean> {
+  try {
+    return (await file.getMetaData()).lastModified < cutoff;
+  } catch (error) {
+    // An upload under way is listed by a temporary name, which goes when it finishes.
+    if (await file.exists()) throw error;
+    return false;
+  }
 }
 
 async function keysInUse(db: Db, familyId: string): Promise<Set<string>> {
