@@ -4,11 +4,15 @@ import { configSchema, readSettings, SettingsError } from './config.ts';
 import { fileSettingsSchema, fileStore } from './files/file-store.ts';
 import { smtpMailer, smtpSettingsSchema } from './mail/smtp-mailer.ts';
 import { appStores } from './purchases/app-stores.ts';
-import { readStoreSettings } from './purchases/settings.ts';
+import { storeSettingsSchema } from './purchases/settings.ts';
 import { systemClock } from './services.ts';
 import { startServer } from './start-server.ts';
 
-const settingsSchema = configSchema.and(smtpSettingsSchema).and(fileSettingsSchema).and(openLibrarySettingsSchema);
+const settingsSchema = configSchema
+  .and(smtpSettingsSchema)
+  .and(fileSettingsSchema)
+  .and(openLibrarySettingsSchema)
+  .and(storeSettingsSchema);
 
 try {
   const settings = readSettings(settingsSchema, process.env);
@@ -16,7 +20,7 @@ try {
     clock: systemClock,
     mailer: smtpMailer(settings),
     files: fileStore(settings),
-    stores: appStores(readStoreSettings(process.env)),
+    stores: appStores(settings),
     catalogue: openLibrary(settings, settings.FEEDBACK_EMAIL),
   });
 

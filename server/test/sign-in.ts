@@ -55,6 +55,11 @@ export async function newPartner(server: Server, owner: Parent, email?: string):
   return parentAt(server, { ...adult, family });
 }
 
+export async function deleteAccountOf(server: Server, adult: SignedIn): Promise<void> {
+  await bodyOf(adult.send('POST', '/account/deletion-code'));
+  await bodyOf(adult.send('POST', '/account/delete', { code: await server.mailer.codeFor(adult.account.email) }));
+}
+
 export async function inviteCodeOf(owner: Parent): Promise<string> {
   return inviteSchema.parse(await bodyOf(owner.sendToFamily('POST', '/invites'))).code;
 }

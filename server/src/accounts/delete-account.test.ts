@@ -3,17 +3,12 @@ import { BEFORE_THE_WAIT_ENDS, dumpDatabase, startWaitingPull } from '../../test
 import { backUp } from '../../test/nights.ts';
 import { uploadPhoto } from '../../test/photos.ts';
 import { serverForThisFile } from '../../test/server-fixtures.ts';
-import { newOwner, newPartner, signIn, type SignedIn } from '../../test/sign-in.ts';
+import { deleteAccountOf, newOwner, newPartner, signIn, type SignedIn } from '../../test/sign-in.ts';
 
 const server = await serverForThisFile();
 
 const confirm = (adult: SignedIn) =>
   adult.send('POST', '/account/delete', { code: server.mailer.codeFor(adult.account.email) });
-
-async function deleteAccount(adult: SignedIn) {
-  await adult.send('POST', '/account/deletion-code');
-  await confirm(adult);
-}
 
 test('a sign-in code does not confirm a deletion', async () => {
   const adult = await signIn(server);
@@ -26,7 +21,7 @@ test('a sign-in code does not confirm a deletion', async () => {
 test('a deleted account’s address leaves the database', async () => {
   const adult = await signIn(server);
 
-  await deleteAccount(adult);
+  await deleteAccountOf(server, adult);
 
   expect(await dumpDatabase(server)).not.toContain(adult.account.email);
 });
@@ -34,7 +29,7 @@ test('a deleted account’s address leaves the database', async () => {
 test('a deleted account’s phones cannot refresh', async () => {
   const adult = await signIn(server);
 
-  await deleteAccount(adult);
+  await deleteAccountOf(server, adult);
 
   const reply = await adult.send('POST', '/auth/refresh', { refreshToken: adult.refreshToken });
   expect(reply.error?.code).toBe('sign-in-expired');
@@ -43,14 +38,14 @@ test('a deleted account’s phones cannot refresh', async () => {
 test('a deleted account’s last access token starts no family', async () => {
   const adult = await signIn(server);
 
-  await deleteAccount(adult);
+  await deleteAccountOf(server, adult);
 
   expect((await adult.send('POST', '/families')).error?.code).toBe('sign-in-expired');
 });
 
 test('a deletion can be repeated after a lost reply', async () => {
   const adult = await signIn(server);
-  await deleteAccount(adult);
+  await deleteAccountOf(server, adult);
 
   expect((await confirm(adult)).status).toBe(204);
 });
@@ -59,7 +54,7 @@ test('the account’s other phone hears that it has lost the family', BEFORE_THE
   const owner = await newOwner(server);
   const { reply } = await startWaitingPull(server, owner);
 
-  await deleteAccount(owner);
+  await deleteAccountOf(server, owner);
 
   expect((await reply).error?.code).toBe('family-access-lost');
 });
@@ -70,7 +65,7 @@ test('if another adult remains, they own the family and its journal', async () =
   const mia = aMember(owner);
   await owner.push([mia]);
 
-  await deleteAccount(owner);
+  await deleteAccountOf(server, owner);
 
   expect(await partner.pull()).toMatchObject({ documents: [mia], family: { ownerUserId: partner.account.id } });
 });
@@ -81,7 +76,7 @@ test('with the last adult, every row of the family goes', async () => {
   await owner.push([aMember(owner), aBook(owner, { coverImageKey: key })]);
   await backUp(server, owner);
 
-  await deleteAccount(owner);
+  await deleteAccountOf(server, owner);
 
   expect(await dumpDatabase(server)).not.toContain(owner.family.id);
 });

@@ -3,6 +3,7 @@ import { aMember } from '../../test/documents.ts';
 import { BEFORE_THE_WAIT_ENDS, dumpDatabase, startWaitingPull } from '../../test/inspect.ts';
 import { serverForThisFile } from '../../test/server-fixtures.ts';
 import { inviteCodeOf, newOwner, newPartner, type Parent } from '../../test/sign-in.ts';
+import { push } from '../sync/push.ts';
 
 const server = await serverForThisFile();
 
@@ -36,6 +37,16 @@ test('a removed adult’s waiting pull is refused', BEFORE_THE_WAIT_ENDS, async 
   await remove(owner, partner);
 
   expect((await reply).error?.code).toBe('family-access-lost');
+});
+
+test('a push that was already on its way is refused too', async () => {
+  const { owner, partner } = await twoParents();
+  const caller = { accountId: partner.account.id, familyId: partner.family.id };
+  await remove(owner, partner);
+
+  const pushing = push(server.context, caller, { seenCommits: [], documents: [aMember(partner)] });
+
+  await expect(pushing).rejects.toThrow('Access to family lost');
 });
 
 test('only the owner can remove another adult', async () => {

@@ -24,6 +24,12 @@ test('the other parent gets the very bytes that were uploaded', async () => {
   expect((await partner.send('GET', `/${photo.key}`)).bytes).toEqual(photo.jpeg);
 });
 
+test('no cache, on the phone or on the way, may keep a photo', async () => {
+  const { key } = await uploadPhoto(parent);
+
+  expect((await get(key)).headers.get('cache-control')).toBe('no-store');
+});
+
 test('another family does not find a photo under its own path', async () => {
   const { key } = await uploadPhoto(await newOwner(server));
 

@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { androidpublisher } from '@googleapis/androidpublisher';
 import { JWT, OAuth2Client } from 'google-auth-library';
-import { z } from 'zod';
 import { appleStore } from './apple-store.ts';
 import { googleStore } from './google-store.ts';
 import type { AppleSettings, GoogleSettings, StoreSettings } from './settings.ts';
@@ -9,9 +7,7 @@ import type { Store, Stores } from './store.ts';
 
 const GOOGLE_TIMEOUT_MS = 8_000;
 
-const serviceAccountKeySchema = z.object({ client_email: z.string(), private_key: z.string() });
-
-/** The real stores. Their files are read here, so that a wrong path stops the server at its start. */
+/** The real stores. */
 export function appStores({ apple, google }: StoreSettings): Stores {
   return { apple: apple && connectToApple(apple), google: google && connectToGoogle(google) };
 }
@@ -20,14 +16,14 @@ function connectToApple(settings: AppleSettings): Store {
   return appleStore({
     bundleId: settings.APPLE_BUNDLE_ID,
     appAppleId: settings.APPLE_APP_ID,
-    rootCertificates: settings.APPLE_ROOT_CERTIFICATE_FILES.map((path) => readFileSync(path)),
+    rootCertificates: settings.APPLE_ROOT_CERTIFICATE_FILES,
     acceptsSandbox: settings.APPLE_ACCEPT_SANDBOX,
     checksRevocation: true,
   });
 }
 
 function connectToGoogle(settings: GoogleSettings): Store {
-  const key = serviceAccountKeySchema.parse(JSON.parse(readFileSync(settings.GOOGLE_PLAY_KEY_FILE, 'utf8')));
+  const key = settings.GOOGLE_PLAY_KEY_FILE;
   const transporterOptions = { timeout: GOOGLE_TIMEOUT_MS };
   const auth = new JWT({
     email: key.client_email,

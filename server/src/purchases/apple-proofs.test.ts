@@ -1,8 +1,8 @@
 import { UnsecuredJWT } from 'jose';
-import { serverForThisFile } from '../server-fixtures.ts';
-import { newOwner, type Parent } from '../sign-in.ts';
-import { eraseFamilyOf, familyOf, FREE, inDays, premiumUntil, sendProof } from './buying.ts';
-import { appleTransaction, refunded, renewed, testApple } from './test-apple.ts';
+import { serverForThisFile } from '../../test/server-fixtures.ts';
+import { deleteAccountOf, newOwner, type Parent } from '../../test/sign-in.ts';
+import { familyOf, FREE, inDays, premiumUntil, sendProof } from '../../test/purchases/buying.ts';
+import { appleTransaction, refunded, renewed, testApple } from '../../test/purchases/test-apple.ts';
 
 const apple = testApple();
 const server = await serverForThisFile({ services: { stores: { apple: apple.store() } } });
@@ -98,7 +98,7 @@ describe('one purchase belongs to one family', () => {
   test('it can be restored elsewhere once its family is erased', async () => {
     const transaction = purchase();
     await present(parent, transaction);
-    await eraseFamilyOf(server, parent);
+    await deleteAccountOf(server, parent);
 
     expect((await present(stranger, transaction)).body).toMatchObject(premiumUntil(inDays(30)));
   });
@@ -106,7 +106,7 @@ describe('one purchase belongs to one family', () => {
   test('erasing the family does not undo a refund', async () => {
     const transaction = purchase();
     await present(parent, refunded(transaction));
-    await eraseFamilyOf(server, parent);
+    await deleteAccountOf(server, parent);
 
     expect((await present(stranger, transaction)).body).toMatchObject(FREE);
   });

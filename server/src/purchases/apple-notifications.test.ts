@@ -1,9 +1,16 @@
 import { Status } from '@apple/app-store-server-library';
-import { clientOf } from '../client.ts';
-import { serverForThisFile } from '../server-fixtures.ts';
-import { newOwner, type Parent } from '../sign-in.ts';
-import { eraseFamilyOf, familyOf, FREE, inDays, premiumUntil, sendProof } from './buying.ts';
-import { appleTransaction, refunded, renewed, restated, testApple, type AppleTransaction } from './test-apple.ts';
+import { clientOf } from '../../test/client.ts';
+import { serverForThisFile } from '../../test/server-fixtures.ts';
+import { deleteAccountOf, newOwner, type Parent } from '../../test/sign-in.ts';
+import { familyOf, FREE, inDays, premiumUntil, sendProof } from '../../test/purchases/buying.ts';
+import {
+  appleTransaction,
+  refunded,
+  renewed,
+  restated,
+  testApple,
+  type AppleTransaction,
+} from '../../test/purchases/test-apple.ts';
 
 const IN_GRACE = { status: Status.BILLING_GRACE_PERIOD, gracePeriodExpiresDate: inDays(15) };
 
@@ -41,7 +48,7 @@ test('a renewal extends Premium', async () => {
 
 test('a renewal reaches the family that restored the purchase', async () => {
   const first = purchase();
-  await eraseFamilyOf(server, parent);
+  await deleteAccountOf(server, parent);
   const restorer = await newOwner(server);
   await sendProof(restorer, 'apple', await apple.sign(first));
 

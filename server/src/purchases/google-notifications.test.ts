@@ -1,9 +1,9 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { clientOf } from '../client.ts';
-import { serverForThisFile } from '../server-fixtures.ts';
-import { newOwner, type Parent } from '../sign-in.ts';
-import { familyOf, FREE, inDays, premiumUntil } from './buying.ts';
-import { startTestGoogle } from './test-google.ts';
+import { clientOf } from '../../test/client.ts';
+import { serverForThisFile } from '../../test/server-fixtures.ts';
+import { newOwner, type Parent } from '../../test/sign-in.ts';
+import { familyOf, FREE, inDays, premiumUntil } from '../../test/purchases/buying.ts';
+import { startTestGoogle } from '../../test/purchases/test-google.ts';
 
 const TYPES = { renewed: 2, purchased: 4, revoked: 12 };
 

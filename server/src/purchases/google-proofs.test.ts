@@ -1,7 +1,7 @@
-import { serverForThisFile } from '../server-fixtures.ts';
-import { newOwner, type Parent } from '../sign-in.ts';
-import { familyOf, FREE, inDays, premiumUntil, sendProof } from './buying.ts';
-import { startTestGoogle } from './test-google.ts';
+import { serverForThisFile } from '../../test/server-fixtures.ts';
+import { newOwner, type Parent } from '../../test/sign-in.ts';
+import { familyOf, FREE, inDays, premiumUntil, sendProof } from '../../test/purchases/buying.ts';
+import { startTestGoogle } from '../../test/purchases/test-google.ts';
 
 const google = await startTestGoogle();
 afterAll(google.close);

@@ -2,10 +2,11 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fastify } from 'fastify';
-import { appStores } from '../../src/purchases/app-stores.ts';
-import { readStoreSettings } from '../../src/purchases/settings.ts';
-import { inDays } from './buying.ts';
-import { appleTransaction, testApple } from './test-apple.ts';
+import { readSettings } from '../config.ts';
+import { appStores } from './app-stores.ts';
+import { storeSettingsSchema } from './settings.ts';
+import { inDays } from '../../test/purchases/buying.ts';
+import { appleTransaction, testApple } from '../../test/purchases/test-apple.ts';
 
 async function fileWith(content: string | Buffer) {
   const folder = await mkdtemp(join(tmpdir(), 'journal-store-'));
@@ -20,7 +21,7 @@ async function startBrokenService() {
   return app.listen({ host: '127.0.0.1', port: 0 });
 }
 
-const storesFrom = (environment: NodeJS.ProcessEnv) => appStores(readStoreSettings(environment));
+const storesFrom = (environment: NodeJS.ProcessEnv) => appStores(readSettings(storeSettingsSchema, environment));
 
 test('without settings there are no stores', () => {
   expect(storesFrom({ APPLE_BUNDLE_ID: '' })).toEqual({});
@@ -28,6 +29,12 @@ test('without settings there are no stores', () => {
 
 test('a store that is half set up names what is missing', () => {
   expect(() => storesFrom({ APPLE_BUNDLE_ID: 'com.example.journal' })).toThrow('APPLE_APP_ID is missing.');
+});
+
+test.each(['APPLE_ROOT_CERTIFICATE_FILES', 'GOOGLE_PLAY_KEY_FILE'])('a wrong file in %s is named', async (name) => {
+  const path = await fileWith('<html>');
+
+  expect(() => storesFrom({ [name]: path })).toThrow(`- ${name}: ${path} cannot be read as`);
 });
 
 test('Google’s settings switch on Google alone', async () => {

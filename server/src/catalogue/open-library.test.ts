@@ -2,8 +2,14 @@ import { bookSchema } from '@journal/domain/documents';
 import { LIMITS } from '@journal/domain/limits';
 import { noop } from 'es-toolkit';
 import sharp from 'sharp';
-import { isInternetArchive } from '../../src/catalogue/open-library.ts';
-import { FOX_ISBN, FOX_RECORD, picture, startTestOpenLibrary, type TestOpenLibrary } from './test-open-library.ts';
+import { isInternetArchive } from './open-library.ts';
+import {
+  FOX_ISBN,
+  FOX_RECORD,
+  picture,
+  startTestOpenLibrary,
+  type TestOpenLibrary,
+} from '../../test/catalogue/test-open-library.ts';
 
 let library: TestOpenLibrary;
 beforeEach(async () => {
