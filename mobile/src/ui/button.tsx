@@ -21,6 +21,8 @@ type ButtonProps = {
   kind?: keyof typeof TONES;
   /** Left out with large text, which needs its room. */
   icon?: Icon;
+  /** With large text only this shows: for a lesser action that has to share a line which never scrolls. */
+  largeTextIcon?: Icon;
   /** For what a child presses. */
   large?: boolean;
   /** Shares a row equally with its siblings. */
@@ -33,12 +35,17 @@ export function Button({ label, kind = 'primary', icon: Glyph, large, grow, busy
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const tone = TONES[kind];
+  const disabled = props.disabled || busy;
+
+  if (isLargeText && props.largeTextIcon) {
+    return <IconButton label={label} icon={props.largeTextIcon} onPress={props.onPress} disabled={disabled} />;
+  }
 
   return (
     <Touchable
       label={label}
       onPress={props.onPress}
-      disabled={props.disabled || busy}
+      disabled={disabled}
       aria-busy={busy}
       style={[
         styles.button,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../services.ts';
+import { Chip, Strip } from './chip.tsx';
 import { Row, useIsLargeText } from './layout.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, SPACE, useColors } from './theme.ts';
@@ -38,6 +39,25 @@ export function ChipTrack<Value extends string | number>({ choices, chosen, onCh
         </Touchable>
       ))}
     </Row>
+  );
+}
+
+type LineProps<Value> = Props<Value> & {
+  /** The narrowest window in which the track fits, at the usual text size. */
+  leastWidth: number;
+};
+
+/** A ChipTrack for where height is dear: choices that do not fit scroll sideways. */
+export function ChipLine<Value extends string>({ leastWidth, ...track }: LineProps<Value>): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= leastWidth) return <ChipTrack {...track} />;
+
+  return (
+    <Strip>
+      {track.choices.map(({ value, ...labels }) => (
+        <Chip key={value} {...labels} selected={value === track.chosen} onPress={() => track.onChoose(value)} />
+      ))}
+    </Strip>
   );
 }
 

@@ -19,10 +19,10 @@ export function DateTimeButton({ title, mode, value, onPick, invalid }: Props): 
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
 
-  const day = format.relativeDay(value.slice(0, 10));
+  const day = value.slice(0, 10);
   // In a narrow box the line breaks after the day, never before "PM".
   const time = format.time(value).replace(' ', NO_BREAK_SPACE);
-  const shown = { date: day, time, datetime: `${day} ${time}` }[mode];
+  const shown = { date: format.shortDate(day), time, datetime: `${format.relativeDay(day)} ${time}` }[mode];
 
   return (
     <>

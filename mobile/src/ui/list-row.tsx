@@ -29,7 +29,7 @@ export function ListRow({ title, detail, icon: Glyph, leading, trailing, tone = 
     <>
       {!isLargeText && picture}
       <Column grow>
-        <Text variant="strong" tone={tone}>
+        <Text variant="strong" tone={tone} numberOfLines={3}>
           {title}
         </Text>
         {detail !== undefined && (

@@ -3,7 +3,7 @@ import { orderBy, uniq } from 'es-toolkit/array';
 import { useRouter } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { EarnedBadge } from '../../store/badges.ts';
 import { BadgeArt } from '../../ui/art/badge-art.tsx';
 import { BADGE_WORDS } from '../../ui/badge-words.ts';
@@ -20,6 +20,7 @@ const FIRST_BADGES = ['STREAK_3', 'EXCERPT_1', 'CHECKIN_10'] as const;
 export function BadgesCard({ memberId, badges }: { memberId: string; badges: EarnedBadge[] }): ReactNode {
   const router = useRouter();
   const colors = useColors();
+  const badgeSize = Math.min(56, useWindowDimensions().width / 7.5);
   const count = `${badges.length} of ${BADGES.length} earned`;
   const earnedCodes = orderBy(badges, ['earnedAt'], ['desc']).map(({ code }) => code);
   const shownCodes = uniq([...earnedCodes, ...FIRST_BADGES]).slice(0, FIRST_BADGES.length);
@@ -40,7 +41,7 @@ export function BadgesCard({ memberId, badges }: { memberId: string; badges: Ear
         <Row>
           {shownCodes.map((code) => {
             const { kind, rank } = BADGE_WORDS[code];
-            return <BadgeArt key={code} kind={kind} rank={rank} earned={earnedCodes.includes(code)} size={56} />;
+            return <BadgeArt key={code} kind={kind} rank={rank} earned={earnedCodes.includes(code)} size={badgeSize} />;
           })}
           <CaretRightIcon size={16} color={colors.outline} weight="bold" />
         </Row>

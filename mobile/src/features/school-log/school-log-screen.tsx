@@ -77,7 +77,9 @@ export function SchoolLogScreen(): ReactNode {
 function LogLine({ row }: { row: LogRow }): ReactNode {
   const colors = useColors();
   const format = useFormat();
-  const details = [format.relativeDay(row.day), describePages(row), row.mode && MODE_LABELS[row.mode]];
+  // On paper a column's heading says that these are pages.
+  const pages = describePages(row).replace(/\d/, 'p. $&');
+  const details = [format.relativeDay(row.day), pages, row.mode && MODE_LABELS[row.mode]];
 
   return (
     <Row accessible stacks gap="md" style={[styles.line, { borderColor: colors.sunken }]}>

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CARD_BACKGROUNDS, CardBackground } from '../../ui/art/card-background.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Strip } from '../../ui/chip.tsx';
@@ -24,7 +24,7 @@ export function BackdropPicker({
   onChoose: (backdrop: Backdrop) => void;
 }): ReactNode {
   const colors = useColors();
-  const { isAllowed, backgrounds, add, remove } = usePhotoBackgrounds(onChoose);
+  const { isAllowed, backgrounds, add, isAdding, remove } = usePhotoBackgrounds(onChoose);
   const chosenPhoto = backgrounds.find(({ photoKey }) => isEqual(chosen, { photoKey }));
   const AddGlyph = isAllowed ? ImageIcon : LockIcon;
 
@@ -42,7 +42,7 @@ export function BackdropPicker({
           </Tile>
         ))}
         <Tile label="Your photo" onPress={add}>
-          <AddGlyph size={24} color={colors.primary} />
+          {isAdding ? <ActivityIndicator color={colors.primary} /> : <AddGlyph size={24} color={colors.primary} />}
         </Tile>
         {backgrounds.map(({ id, photoKey }, index) => (
           <Tile key={id} label={`Photo ${index + 1}`} {...choiceOf({ photoKey })}>

@@ -15,6 +15,7 @@ type PhotoBackgrounds = {
   /** The newest first. Without Premium they are kept, but not offered. */
   backgrounds: DocumentOf<'background'>[];
   add: () => void;
+  isAdding: boolean;
   remove: (id: string) => void;
 };
 
@@ -55,6 +56,7 @@ export function usePhotoBackgrounds(onChoose: (backdrop: Backdrop) => void): Pho
     isAllowed,
     backgrounds: isAllowed ? orderBy(backgrounds, ['createdAt'], ['desc']) : [],
     add: add.run,
+    isAdding: add.isRunning,
     remove: remove.run,
   };
 }

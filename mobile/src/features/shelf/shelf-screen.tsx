@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { chunk } from 'es-toolkit/array';
 import { useRouter, useScrollToTop } from 'expo-router';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { FileArrowDownIcon } from 'phosphor-react-native/src/icons/FileArrowDown';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { useActiveMember } from '../../journal/members.ts';
@@ -35,7 +36,14 @@ function MemberShelf({ memberId }: { memberId: string }): ReactNode {
     <TabScreen
       title="Shelf"
       body={isBare ? 'scroll' : 'list'}
-      headerRight={<Button kind="quiet" label="Import" onPress={() => router.navigate('/import')} />}
+      headerRight={
+        <Button
+          kind="quiet"
+          label="Import"
+          largeTextIcon={FileArrowDownIcon}
+          onPress={() => router.navigate('/import')}
+        />
+      }
       top={<ScannedBooksNotice />}
       footer={<AddButtons />}
     >
@@ -94,13 +102,14 @@ function AddButtons(): ReactNode {
   const router = useRouter();
 
   return (
-    <Row stacks gap="sm">
+    <Row gap="sm">
       <Button grow label="Scan" icon={CameraIcon} onPress={() => router.navigate('/scan')} />
       <Button
         grow
         kind="secondary"
         label="Manual"
         icon={PencilSimpleIcon}
+        largeTextIcon={PencilSimpleIcon}
         onPress={() => router.navigate('/book-form')}
       />
     </Row>

@@ -6,7 +6,7 @@ import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { CodeField } from '../../ui/form/code-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { Row } from '../../ui/layout.tsx';
+import { Row, useIsLargeText } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { useAction } from '../../ui/use-action.ts';
 import { StepHeading } from './step-heading.tsx';
@@ -14,16 +14,25 @@ import { StepHeading } from './step-heading.tsx';
 export function WelcomeScreen(): ReactNode {
   const session = useSession();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const startFamily = useAction(session.startFamily);
   const signOut = useAction(session.signOut);
   const [isJoining, setIsJoining] = useState(false);
 
   if (isJoining) return <JoinStep onBack={() => setIsJoining(false)} />;
 
+  // With large text these scroll, or the footer would fill a small phone.
+  const waysOut = (
+    <Row centered wrap>
+      <Button kind="quiet" label="Sign out" onPress={signOut.run} />
+      <Button kind="quiet" label="Delete account" onPress={() => router.navigate('/delete-account')} />
+    </Row>
+  );
   const footer = (
     <>
       <Button label="Start a family" onPress={startFamily.run} busy={startFamily.isRunning} />
       <Button kind="secondary" label="Join with a code" onPress={() => setIsJoining(true)} />
+      {!isLargeText && waysOut}
     </>
   );
 
@@ -34,10 +43,7 @@ export function WelcomeScreen(): ReactNode {
         title="Welcome"
         message="Start your family’s journal, or join the one that someone at home has already begun."
       />
-      <Row centered wrap>
-        <Button kind="quiet" label="Sign out" onPress={signOut.run} />
-        <Button kind="quiet" label="Delete account" onPress={() => router.navigate('/delete-account')} />
-      </Row>
+      {isLargeText && waysOut}
     </Screen>
   );
 }

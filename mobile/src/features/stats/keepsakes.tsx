@@ -3,14 +3,12 @@ import type { Period } from '@journal/domain/stats/periods';
 import { isReportOpen, reportYears, yearOf } from '@journal/domain/stats/years';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { LevelArt } from '../../ui/art/level-art.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Chip, Strip } from '../../ui/chip.tsx';
+import { Chip } from '../../ui/chip.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { SchoolLogLink } from '../../ui/school-log-link.tsx';
 import { Text } from '../../ui/text.tsx';
-import { SPACE } from '../../ui/theme.ts';
 
 /** The ways to what is kept and sent: the Annual Report, and a child's school log. */
 export function Keepsakes({ member, history }: { member: Member; history: Period }): ReactNode {
@@ -20,7 +18,7 @@ export function Keepsakes({ member, history }: { member: Member; history: Period
 
   return (
     <>
-      <Card style={styles.years}>
+      <Card>
         <Row gap="md" stacks>
           <LevelArt level="Forest" size={72} />
           <Column grow>
@@ -34,7 +32,7 @@ export function Keepsakes({ member, history }: { member: Member; history: Period
             </Text>
           </Column>
         </Row>
-        <Strip>
+        <Row wrap gap="sm">
           {reportYears(history.from, history.to).map((year) => (
             <Chip
               key={year}
@@ -44,14 +42,9 @@ export function Keepsakes({ member, history }: { member: Member; history: Period
               onPress={() => router.navigate({ pathname: '/report', params: { memberId, year } })}
             />
           ))}
-        </Strip>
+        </Row>
       </Card>
       {member.role === 'child' && <SchoolLogLink memberId={memberId} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // A Strip reaches out by a gutter, which here is to the card's edges.
-  years: { paddingHorizontal: SPACE.gutter, overflow: 'hidden' },
-});

@@ -8,7 +8,7 @@ import type { RunningTimer } from '../../../store/timer.ts';
 import { SpotArt } from '../../../ui/art/spot-art.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { Elapsed, useIsForgotten } from '../../../ui/elapsed.tsx';
-import { Column } from '../../../ui/layout.tsx';
+import { Column, useIsLargeText } from '../../../ui/layout.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { RADIUS, SPACE, useColors } from '../../../ui/theme.ts';
@@ -27,6 +27,7 @@ export function TimerScreen(): ReactNode {
 function Timer({ timer, reader }: { timer: RunningTimer; reader: Member }): ReactNode {
   const { clock } = useServices();
   const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const format = useFormat();
   const actions = useTimerActions(timer);
   const isForgotten = useIsForgotten(timer.startMs);
@@ -42,7 +43,7 @@ function Timer({ timer, reader }: { timer: RunningTimer; reader: Member }): Reac
   return (
     <Screen title="Timer" footer={footer}>
       <Column centered style={styles.face}>
-        <SpotArt name="moon" size={Math.min(260, height * 0.28)} />
+        {!isLargeText && <SpotArt name="moon" size={Math.min(260, height * 0.28)} />}
         <Elapsed startMs={timer.startMs} variant="timer" />
         <Text variant="strong" tone="muted" centered>
           {reader.name} is reading

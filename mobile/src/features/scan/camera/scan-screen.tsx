@@ -1,4 +1,5 @@
 import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
+import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSetting } from '../../../journal/queries.ts';
@@ -63,7 +64,13 @@ function ListButtons(): ReactNode {
 
   return (
     <Row gap="sm">
-      <Button grow kind="secondary" label="Type ISBN" onPress={() => router.navigate('/isbn')} />
+      <Button
+        grow
+        kind="secondary"
+        label="Type ISBN"
+        largeTextIcon={count > 0 ? KeyboardIcon : undefined}
+        onPress={() => router.navigate('/isbn')}
+      />
       {count > 0 && <Button grow label={`Review ${count}`} onPress={() => router.navigate('/scanned')} />}
     </Row>
   );

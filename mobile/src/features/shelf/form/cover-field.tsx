@@ -2,7 +2,7 @@ import type { BookValues } from '@journal/domain/book-form';
 import { Image } from 'expo-image';
 import { useFormikContext, type FormikHelpers } from 'formik';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
-import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
+import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -55,14 +55,12 @@ const Cover = memo(function Cover({ bookId, title, coverImageKey, newCoverUri, s
       </OnPlank>
       <Column style={styles.buttons}>
         <Button kind="quiet" label="Take a photo" icon={CameraIcon} onPress={() => setIsCameraOpen(true)} />
-        <Button kind="quiet" label="Pick a photo" icon={ImageIcon} onPress={openLibrary} />
+        <Button kind="quiet" label="Pick a photo" icon={ImagesIcon} onPress={openLibrary} />
         {(newCoverUri ?? coverImageKey) && (
           <Button kind="danger" label="Remove it" icon={TrashIcon} onPress={() => replaceWith(null)} />
         )}
       </Column>
-      {isCameraOpen && (
-        <CameraSheet title="Photograph the cover" onPhoto={replaceWith} onClose={() => setIsCameraOpen(false)} />
-      )}
+      {isCameraOpen && <CameraSheet title="Cover photo" onPhoto={replaceWith} onClose={() => setIsCameraOpen(false)} />}
     </Row>
   );
 });
