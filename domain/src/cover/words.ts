@@ -1,10 +1,13 @@
+import { upperFirst } from 'es-toolkit';
+
 /** Words that a title leaves in lower case, and that covers set smaller than the rest of it. */
 const MINOR_WORDS = new Set('a an and as at but by for from in of on or the to vs with &'.split(' '));
 
 // Roman numerals, and initials that cannot be read as a word.
 const STAYS_IN_CAPITALS = /^(?:ABC|[IVX]{2,4}|(?!MRS)[B-DFGJ-NP-TV-XZ]{3})\W?$/;
-// At the start of a word, after an initial or a hyphen, and as in McCloskey and O'Brien.
-const TAKES_A_CAPITAL = /(?<=^|^["“‘(¡¿]|[.&-]|^mc|^o['’])[^"“‘(¡¿]/g;
+// After an opening mark, an initial or a hyphen, and as in McCloskey and O'Brien. It has no lookbehind, since Hermes
+// can miss a `^` in one.
+const INNER_CAPITAL = /(^["“‘(¡¿]|[.&-]+|^mc|^o['’])(.)/g;
 
 /** Chinese, Japanese or Korean, where each character fills a square. */
 export function isSquareScript(text: string): boolean {
@@ -34,9 +37,13 @@ export function toTitleCase(text: string): string {
 
       const isInside = index > 0 && index < words.length - 1 && !words[index - 1]?.endsWith(':');
       if (isInside && isMinorWord(word)) return word.toLowerCase();
-      return word.toLowerCase().replace(TAKES_A_CAPITAL, (letter) => letter.toUpperCase());
+      return withCapitals(word.toLowerCase());
     })
     .join(' ');
+}
+
+function withCapitals(word: string): string {
+  return upperFirst(word.replace(INNER_CAPITAL, (_, before: string, letter: string) => before + letter.toUpperCase()));
 }
 
 export function withoutAllCaps(text: string): string {
