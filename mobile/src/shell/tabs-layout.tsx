@@ -27,6 +27,8 @@ export function TabsLayout(): ReactNode {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
+        // Five labels share one bar of a fixed height, so larger ones would be cut.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: FONT.bold, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
         tabBarStyle: { height: TOUCH.child + insets.bottom, paddingTop: SPACE.xs, backgroundColor: colors.surface },
       }}

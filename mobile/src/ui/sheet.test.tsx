@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { goTo, tap } from '../../test/actions.ts';
 import { mia } from '../../test/journal.ts';
 import { openApp } from '../../test/render-app.tsx';
@@ -16,10 +16,11 @@ const openSheets = () => screen.container.queryAll(({ type }) => type === 'Modal
 test('a toast shows on the sheet that is open', async () => {
   const phone = await openCameraSheet();
   jest.spyOn(phone.photoPicker, 'pick').mockRejectedValue(new Error('The picker did not open.'));
+  const sheet = within(openSheets()[0]);
 
-  await tap('Choose from library');
+  await fireEvent.press(sheet.getByRole('button', { name: 'Pick a photo' }));
 
-  expect(await within(openSheets()[0]).findByRole('alert')).toHaveTextContent(/That didn’t work/);
+  expect(await sheet.findByRole('alert')).toHaveTextContent(/That didn’t work/);
 });
 
 test('a sheet closes when a reminder opens the check-in editor', async () => {

@@ -36,7 +36,7 @@ export function CameraSheet({ title, purpose = title, onPhoto, onClose, children
     const footer = (
       <>
         <Button label="Open Settings" onPress={openSettings.run} />
-        <Button kind="quiet" label="Choose from library" onPress={openLibrary} />
+        <Button kind="quiet" label="Pick a photo" onPress={openLibrary} />
       </>
     );
     return (

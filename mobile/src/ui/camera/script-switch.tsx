@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from '../../journal/journal.ts';
 import { CHOSEN_SCRIPT, useScript } from '../../journal/recognition.ts';
 import type { Script } from '../../ports/camera.ts';
-import { ChipTrack } from '../chip-track.tsx';
+import { ChipLine } from '../chip-track.tsx';
 import { useAction } from '../use-action.ts';
 
 const SCRIPTS: { value: Script; label: string; spokenLabel: string }[] = [
@@ -22,5 +22,5 @@ export function ScriptSwitch({ onSwitched }: { onSwitched?: () => void }): React
     onSwitched?.();
   });
 
-  return <ChipTrack choices={SCRIPTS} chosen={useScript()} onChoose={choose.run} />;
+  return <ChipLine leastWidth={320} choices={SCRIPTS} chosen={useScript()} onChoose={choose.run} />;
 }

@@ -70,7 +70,7 @@ export function Viewfinder({ hint, onPhoto, onLibrary, onBarcode, busy, overlay,
 
       <Row style={styles.controls}>
         <Touchable
-          label="Choose from library"
+          label="Pick a photo"
           onPress={onLibrary}
           disabled={busy}
           style={[styles.round, styles.side, { backgroundColor: colors.sunken }]}

@@ -69,7 +69,7 @@ test('when the camera does not start, a cover can come from the library', async 
   await phone.camera.failToStart();
   await screen.findByText(/The camera did not start/);
 
-  await tap('Choose from library');
+  await tap('Pick a photo');
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Moon Picnic');
 });
