@@ -50,6 +50,11 @@ export function spanUntil(instantMs: number, lengthMin: number): Span {
   return { startMs: endMs - lengthMin * MINUTE_MS, endMs };
 }
 
+/** The same length, at another time. */
+export function endingAt(span: Span, instantMs: number): Span {
+  return spanUntil(instantMs, usableLengthMin(span));
+}
+
 export function withLength(span: Span, lengthMin: number): Span {
   if (span.pinned === 'start') return spanFrom(span.startMs, lengthMin);
   return { ...span, ...spanUntil(span.endMs, lengthMin) };

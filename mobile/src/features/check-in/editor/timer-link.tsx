@@ -1,9 +1,11 @@
+import { endingAt } from '@journal/domain/check-in/span';
 import { timedSpan } from '@journal/domain/check-in/timer';
 import { wallTimeAt } from '@journal/domain/days';
 import { useRouter } from 'expo-router';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMembers } from '../../../journal/members.ts';
 import { useSetting } from '../../../journal/queries.ts';
 import { useServices } from '../../../services.ts';
 import { RUNNING_TIMER } from '../../../store/timer.ts';
@@ -18,7 +20,9 @@ export function TimerButton({ memberId }: { memberId: string }): ReactNode {
   const { values, update } = useEditor();
   const router = useRouter();
   const colors = useColors();
-  if (values.timer === 'stopped') return null;
+  const timer = useSetting(RUNNING_TIMER);
+  const isAnothersTimer = useMembers().some(({ id }) => id === timer?.memberId && id !== memberId);
+  if (values.timer === 'stopped' || isAnothersTimer) return null;
 
   function openTimer(): void {
     // This makes a draft even of an untouched form, so that its book outlives a kill during the reading.
@@ -50,6 +54,16 @@ export function TimerNotice({ memberId }: { memberId: string }): ReactNode {
   useEffect(() => {
     if (timer?.stoppedMs !== undefined) onStopped(timer.startMs, timer.stoppedMs);
   }, [timer]);
+
+  const onNoTimer = useEffectEvent(() => {
+    // The timer that this waited for was discarded, perhaps days ago, and the times from before it mean nothing now.
+    if (values.timer !== 'started') return;
+    update((current) => ({ ...current, span: endingAt(current.span, clock.nowMs()), timer: 'unused' }));
+  });
+
+  useEffect(() => {
+    if (anyTimer === null) onNoTimer();
+  }, [anyTimer]);
 
   if (!timer || timer.stoppedMs !== undefined) return null;
 
