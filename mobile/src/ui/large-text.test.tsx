@@ -27,6 +27,16 @@ test('text of twice the size gets twice the lines', async () => {
   expect(screen.getByText('Owl Babies')).toHaveProp('numberOfLines', 4);
 });
 
+test('text that shrinks to fit its line keeps to that line', async () => {
+  await render(
+    <Text adjustsFontSizeToFit numberOfLines={1}>
+      398DEM
+    </Text>,
+  );
+
+  expect(screen.getByText('398DEM')).toHaveProp('numberOfLines', 1);
+});
+
 test('a calendar’s day stops growing while it still fits its disc', async () => {
   await render(<GridText variant="caption">28</GridText>);
 

@@ -4,12 +4,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from './card.tsx';
 import { Column, useIsLargeText } from './layout.tsx';
+import { Spread } from './spread.tsx';
 import { Text } from './text.tsx';
 import { SPACE, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 type Props = {
   title: string;
+  /** Beside the title, or below it where both do not fit. */
+  aside?: ReactNode;
   detail?: string;
   icon?: Icon;
   /** In place of an icon: an avatar or a cover. */
@@ -21,7 +24,8 @@ type Props = {
 };
 
 /** With large text, the words take the picture's room. */
-export function ListRow({ title, detail, icon: Glyph, leading, trailing, tone = 'text', onPress }: Props): ReactNode {
+export function ListRow(props: Props): ReactNode {
+  const { title, aside, detail, icon: Glyph, leading, trailing, tone = 'text', onPress } = props;
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const picture = Glyph ? <Glyph size={24} color={tone === 'danger' ? colors.danger : colors.primary} /> : leading;
@@ -29,9 +33,12 @@ export function ListRow({ title, detail, icon: Glyph, leading, trailing, tone = 
     <>
       {!isLargeText && picture}
       <Column grow>
-        <Text variant="strong" tone={tone} numberOfLines={3}>
-          {title}
-        </Text>
+        <Spread>
+          <Text variant="strong" tone={tone} numberOfLines={3}>
+            {title}
+          </Text>
+          {aside}
+        </Spread>
         {detail !== undefined && (
           <Text variant="caption" tone="muted">
             {detail}

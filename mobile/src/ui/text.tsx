@@ -12,11 +12,12 @@ export function Text({ variant = 'body', tone = 'text', centered, numberOfLines,
   const fontScale = Math.max(1, useWindowDimensions().fontScale);
   // As in the system's own type, a title grows by no more points than body text. Doubled, its words would not fit a line.
   const addedPoints = TYPE.body.fontSize * (fontScale - 1);
+  const lineScale = props.adjustsFontSizeToFit ? 1 : fontScale;
 
   return (
     <NativeText
       maxFontSizeMultiplier={1 + addedPoints / TYPE[variant].fontSize}
-      numberOfLines={numberOfLines && Math.round(numberOfLines * fontScale)}
+      numberOfLines={numberOfLines && Math.round(numberOfLines * lineScale)}
       style={[TYPE[variant], { color }, centered && { textAlign: 'center' }, style]}
       {...props}
     />

@@ -13,7 +13,7 @@ export function UnearnedBadgeRow({ badge }: { badge: UnearnedBadge }): ReactNode
   const soFar = kind === 'time' ? `${Math.floor(count / 60)} of ${target / 60}` : `${count} of ${target}`;
 
   return (
-    <Row accessible aria-label={`${name}, ${sentence}, ${soFar} so far`} gap="md">
+    <Row accessible stacks aria-label={`${name}, ${sentence}, ${soFar} so far`} gap="md">
       <BadgeArt kind={kind} rank={rank} earned={false} size={72} />
       <Column grow gap="xs">
         <Column>

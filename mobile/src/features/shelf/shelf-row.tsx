@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ShelfBook } from '../../store/shelf.ts';
 import { BookCover, COVER_RATIO } from '../../ui/book-cover.tsx';
 import { STATUS_LABELS } from '../../ui/format.ts';
-import { useIsLargeText } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
@@ -37,7 +36,6 @@ export function ShelfRow({ books, coverWidth }: { books: ShelfBook[]; coverWidth
 
 const StandingBook = memo(function StandingBook({ book, width }: { book: ShelfBook; width: number }): ReactNode {
   const router = useRouter();
-  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -49,7 +47,7 @@ const StandingBook = memo(function StandingBook({ book, width }: { book: ShelfBo
         <BookCover book={book} width={width} />
         <StatusMark status={book.status} />
       </View>
-      <Text variant="label" centered numberOfLines={isLargeText ? undefined : 2} style={styles.title}>
+      <Text variant="label" centered numberOfLines={2} style={styles.title}>
         {book.title}
       </Text>
     </Touchable>

@@ -3,9 +3,19 @@ import { StyleSheet } from 'react-native';
 import { FONT } from '../theme.ts';
 import { TextField } from './text-field.tsx';
 
-/** The field "code", in large spaced characters. */
+/** The field "code", in large spaced characters. They grow only as far as all six fit on a small phone. */
 export function CodeField(props: Omit<ComponentProps<typeof TextField>, 'name'>): ReactNode {
-  return <TextField name="code" autoFocus autoCorrect={false} submitsForm style={styles.code} {...props} />;
+  return (
+    <TextField
+      name="code"
+      autoFocus
+      autoCorrect={false}
+      submitsForm
+      maxFontSizeMultiplier={1.25}
+      style={styles.code}
+      {...props}
+    />
+  );
 }
 
 export function EmailedCodeField(): ReactNode {

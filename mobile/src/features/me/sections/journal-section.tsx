@@ -47,7 +47,7 @@ function SyncRow(): ReactNode {
       icon={unsentCount > 0 ? CloudArrowUpIcon : CloudCheckIcon}
       title={describeSync(status, unsentCount)}
       detail={lastSyncedMs === null ? 'Not synced yet' : `Last synced: ${moment(lastSyncedMs)}`}
-      trailing={status.connection === 'offline' && <Pill tone="accent">Offline</Pill>}
+      aside={status.connection === 'offline' && <Pill tone="accent">Offline</Pill>}
     />
   );
 }
