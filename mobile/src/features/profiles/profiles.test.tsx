@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { goTo, tap, type } from '../../../test/actions.ts';
-import { aCheckIn, dad, mia } from '../../../test/journal.ts';
+import { aCheckIn, aMember, dad, mia } from '../../../test/journal.ts';
 import { openApp, restartApp } from '../../../test/render-app.tsx';
 
 async function openNewMember() {
@@ -51,6 +51,15 @@ describe('the member form', () => {
     await type('Name', 'a'.repeat(31));
 
     expect(await screen.findByText('Keep a name within 30 characters.')).toBeOnTheScreen();
+  });
+
+  test('a name that another member has is refused, whatever its case', async () => {
+    await openApp({ journal: [mia], active: null });
+    await tap('Add member');
+
+    await type('Name', 'mia ');
+
+    expect(await screen.findByText(/^Another member has this name/)).toBeOnTheScreen();
   });
 
   test('thirty emoji fit in a name', async () => {
@@ -110,6 +119,15 @@ describe('the member form', () => {
     await phone.dialogs.answer('Discard');
 
     expect(await screen.findByText(/^Add each person/)).toBeOnTheScreen();
+  });
+
+  test('one of two namesakes, as two offline phones can make, keeps their name', async () => {
+    await openEditorOf(mia, [mia, aMember('Mia')]);
+
+    await type(/^Birth year/, '2019');
+    await tap('Save');
+
+    expect(await screen.findByRole('button', { name: 'Start check-in' })).toBeOnTheScreen();
   });
 
   test('a new name shows on Home', async () => {

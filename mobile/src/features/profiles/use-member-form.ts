@@ -25,8 +25,10 @@ export function useMemberForm(): { member: Member | undefined; form: FormOptions
   const store = useStore();
   const family = useFamily();
   const members = useMembers();
-  const schema = memberFormSchema(Number(useToday().slice(0, 4)));
   const [member] = useState(() => members.find((each) => each.id === id));
+  // As the form opened, since the save itself takes the name.
+  const [taken] = useState(() => takenNames(members, member));
+  const schema = memberFormSchema(Number(useToday().slice(0, 4)), taken);
 
   async function add(fields: MemberFields): Promise<void> {
     if (!canAddMember(family, members.length, clock.nowMs())) {
@@ -51,11 +53,19 @@ export function useMemberForm(): { member: Member | undefined; form: FormOptions
   return { member, form: { initialValues: member ? valuesOf(member) : newValues(members), schema, onSubmit } };
 }
 
-function memberFormSchema(thisYear: number): z.ZodType<MemberFields> {
+/** In lower case. A member may keep their own, even if another phone has added a namesake. */
+function takenNames(members: readonly Member[], edited: Member | undefined): string[] {
+  return members.map(({ name }) => name.toLowerCase()).filter((name) => name !== edited?.name.toLowerCase());
+}
+
+function memberFormSchema(thisYear: number, taken: string[]): z.ZodType<MemberFields> {
   const { name, role, avatarKey, birthYear } = memberSchema.shape;
 
   return z.object({
-    name: typedText(name),
+    name: typedText(name).refine(
+      (typed) => !taken.includes(typed.toLowerCase()),
+      'Another member has this name. Add an initial or a nickname to tell them apart.',
+    ),
     role,
     avatarKey,
     // Next year is allowed: people read to a baby who is on the way.
