@@ -1,6 +1,7 @@
 import { toIso } from '@journal/domain/days';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { UserError } from '../../journal/failure.ts';
 import { useStore } from '../../journal/journal.ts';
 import { useRouteMember } from '../../journal/members.ts';
 import { useLoadedOnce } from '../../journal/queries.ts';
@@ -65,7 +66,10 @@ function usePlanForm(id: string | undefined): PlanForm {
       id ? readPlanValues(db, id) : newPlanValues(member.id, today, toIso(clock.nowMs())),
     ),
     async save(plan, openedWith) {
-      await store.write((writer) => (id ? editPlan(writer, id, plan, openedWith) : addPlan(writer, plan)));
+      await store.write(async (writer) => {
+        const outcome = await (id ? editPlan(writer, id, plan, openedWith) : addPlan(writer, plan));
+        if (outcome === 'gone') throw new UserError('This plan was deleted on another phone, so it cannot be changed.');
+      });
       haptics.saved();
       router.back();
     },

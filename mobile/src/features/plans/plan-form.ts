@@ -40,10 +40,19 @@ export async function addPlan(writer: Writer, { remindAt, ...fields }: ParsedPla
   await saveReminder(writer, id, remindAt);
 }
 
-export async function editPlan(writer: Writer, id: string, saved: ParsedPlan, openedWith: PlanValues): Promise<void> {
+/** `gone` if another phone deleted the plan while it was being edited. */
+export async function editPlan(
+  writer: Writer,
+  id: string,
+  saved: ParsedPlan,
+  openedWith: PlanValues,
+): Promise<'saved' | 'gone'> {
+  if (!(await findDocument(writer.db, 'plan', id))) return 'gone';
+
   const changes = changedFields(planFormSchema.parse(openedWith), saved);
   await writer.edit('plan', [id], omit(changes, ['remindAt']));
   await saveReminder(writer, id, saved.remindAt);
+  return 'saved';
 }
 
 async function saveReminder({ db, saveSetting }: Writer, planId: string, remindAt: string | null): Promise<void> {
