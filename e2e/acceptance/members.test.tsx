@@ -1,0 +1,15 @@
+import { deleteDocument } from '@journal/domain/sync/changes';
+import { screen } from '@testing-library/react-native';
+import { goTo } from '../../mobile/test/actions.ts';
+import { dad, leo } from '../../mobile/test/journal.ts';
+import { openFamily, pushAs } from './support/phones.ts';
+
+test('when another phone deletes Leo, his open check-in does not become Dad’s', async () => {
+  const { owner } = await openFamily({ journal: [dad, leo] });
+  await goTo({ pathname: '/check-in', params: { memberId: leo.id } });
+  await screen.findByRole('button', { name: 'Save' });
+
+  await pushAs(owner, [deleteDocument(leo, Date.now())]);
+
+  expect(await screen.findByText('This member is gone')).toBeOnTheScreen();
+});
