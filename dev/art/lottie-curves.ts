@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit';
 import svgpath from 'svgpath';
 
-export type Point = [x: number, y: number];
+type Point = [x: number, y: number];
 
 /** Lottie's Bézier path: whether it is closed, its vertices, and each one's in and out handles relative to it. */
 export interface Curve {

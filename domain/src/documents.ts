@@ -155,7 +155,6 @@ export type Book = DocumentOf<'book'>;
 export type ShelfEntry = DocumentOf<'shelfEntry'>;
 export type CheckIn = DocumentOf<'checkin'>;
 export type Excerpt = DocumentOf<'excerpt'>;
-export type Badge = DocumentOf<'badge'>;
 export type Plan = DocumentOf<'plan'>;
 export type Feedback = DocumentOf<'feedback'>;
 

@@ -18,7 +18,7 @@ import {
 import { readRow, type RowBook } from './read-row.ts';
 import { parseRows, type Row } from './rows.ts';
 
-export type ListedBook = RowBook & { status: ShelfStatus };
+type ListedBook = RowBook & { status: ShelfStatus };
 
 /** `row` is the number in a spreadsheet's margin, and `reason` is for the user to read. */
 export type RowReport = { row: number; title?: string; reason: string };

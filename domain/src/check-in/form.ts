@@ -7,12 +7,12 @@ import { isReadToEnd, typedPageSchema } from './pages.ts';
 import { lengthMinOf, spanProblem, type Span } from './span.ts';
 import type { CheckInValues } from './values.ts';
 
-export type BookRead = { id: string; readToEnd: boolean };
+export type SittingBook = { id: string; readToEnd: boolean };
 
 /** The editor's values, checked: one or more books, or none, read in one go. */
 export type Sitting = Pick<CheckIn, 'mode' | 'pageFrom' | 'pageTo' | 'rating' | 'thoughts'> & {
   span: Span;
-  books: BookRead[];
+  books: SittingBook[];
   readerIds: string[];
 };
 
@@ -23,7 +23,7 @@ export function readersAmong(members: readonly Reader[], memberId: string, coRea
   return members.filter(({ id }) => id === memberId || coReaderIds.includes(id));
 }
 
-export function booksReadIn(values: CheckInValues, readers: Reader[]): BookRead[] {
+export function booksReadIn(values: CheckInValues, readers: Reader[]): SittingBook[] {
   const hasChildReader = readers.some(({ role }) => role === 'child');
   return values.books.map((book) => ({ id: book.id, readToEnd: isReadToEnd(book, values, hasChildReader) }));
 }
@@ -40,7 +40,7 @@ export function sittingSchema(memberId: string, members: readonly Reader[]): z.Z
 
   const boxes = z.object({
     span: z.custom<Span>(),
-    books: z.array(z.custom<BookRead>()),
+    books: z.array(z.custom<SittingBook>()),
     readerIds: z.array(z.string()),
     mode,
     pageFrom: typedPageSchema,

@@ -3,7 +3,7 @@ import { MINUTE_MS, type Zone } from '../days.ts';
 import type { CheckIn, FieldsOf } from '../documents.ts';
 import { addingReaders, readerIdsOf, removingReaders } from '../readers.ts';
 import { changedFields } from '../sync/changes.ts';
-import type { BookRead, Sitting } from './form.ts';
+import type { SittingBook, Sitting } from './form.ts';
 import { lengthMinOf, spanOf, timeFieldsOf, type Span } from './span.ts';
 
 type CheckInFields = FieldsOf<'checkin'>;
@@ -40,7 +40,7 @@ function readingFieldsOf(sitting: Sitting, zone: Zone): ReadingFields {
 }
 
 function bookFieldsOf({ books, pageFrom, pageTo, rating }: Sitting): BookFields {
-  const book: BookRead | undefined = books[0];
+  const book: SittingBook | undefined = books[0];
   return { bookId: book?.id ?? null, readToEnd: book?.readToEnd ?? null, pageFrom, pageTo, rating };
 }
 

@@ -14,7 +14,7 @@ export type FailedTransfer = { ok: false; status: number; body: string };
 export const NO_ANSWER: FailedTransfer = { ok: false, status: 0, body: '' };
 
 export type UploadResult = { ok: true } | FailedTransfer;
-export type DownloadResult = { ok: true; uri: string } | FailedTransfer;
+type DownloadResult = { ok: true; uri: string } | FailedTransfer;
 
 /** Our server answers 204. A 200 is a Wi-Fi portal's page, and the photo has not arrived. */
 export function uploadResultOf(status: number, body: string): UploadResult {

@@ -21,7 +21,7 @@ export type Transaction = {
 /** `pending` awaits a parent's approval or a slow payment. After `already-owned`, restore. */
 export type UnpaidOutcome = 'cancelled' | 'pending' | 'already-owned' | 'failed';
 export type PurchaseResult = { outcome: 'purchased'; transaction: Transaction } | { outcome: UnpaidOutcome };
-export type RestoreResult = { outcome: 'restored'; transactions: Transaction[] } | { outcome: 'cancelled' | 'failed' };
+type RestoreResult = { outcome: 'restored'; transactions: Transaction[] } | { outcome: 'cancelled' | 'failed' };
 
 /** The phone's app store. It grants nothing: only our server does, when it is given a proof. */
 export type PurchaseService = {

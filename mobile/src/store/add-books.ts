@@ -15,14 +15,14 @@ export type Addition = { id: string; book: BookToShelve; outcome: 'new' | 'from-
  * that is on this shelf already keeps its status.
  */
 export async function addBooks(writer: Writer, memberId: string, books: readonly BookToShelve[]): Promise<Addition[]> {
-  const plan = await createPlanner(writer, memberId);
+  const plan = await createAdditionPlanner(writer, memberId);
   const additions = books.map(plan);
   await writeAdditions(writer, memberId, additions);
   return additions;
 }
 
 /** Gives a function that says what adding each next book would come to, after those before it. It writes nothing. */
-export async function createPlanner(
+export async function createAdditionPlanner(
   { db, newId }: Pick<Writer, 'db' | 'newId'>,
   memberId: string,
 ): Promise<(book: BookToShelve) => Addition> {

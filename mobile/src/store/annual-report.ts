@@ -14,7 +14,6 @@ export type Companion = { member: Member; minutes: number };
 export type AnnualReport = {
   year: number;
   totalMin: number;
-  checkInCount: number;
   readingDayCount: number;
   bookCount: number;
   /** All twelve. */
@@ -44,12 +43,10 @@ export async function readAnnualReport(db: Database, memberId: string, year: num
 
   const books = await listBooksRead(db, memberId, period);
   const rereadBooks = books.filter(({ timesReadToEnd }) => timesReadToEnd > 1);
-  const { minutes: totalMin, checkInCount } = sumOf(days);
 
   return {
     year,
-    totalMin,
-    checkInCount,
+    totalMin: sumOf(days).minutes,
     readingDayCount: days.length,
     bookCount: books.length,
     months,

@@ -4,9 +4,6 @@ import { sql } from 'kysely';
 import { totalMinOf } from './minutes.ts';
 import type { Database } from './tables.ts';
 
-/** As in libraries' "1,000 books before kindergarten" programmes. */
-export const BOOKS_GOAL = 1_000;
-
 /** Seed's day is that of the first check-in. */
 export type JourneyStep = { level: Level; reachedOn: Day | null };
 

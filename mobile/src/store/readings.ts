@@ -1,4 +1,3 @@
-import type { Day } from '@journal/domain/days';
 import type { CheckIn } from '@journal/domain/documents';
 import { uniq } from 'es-toolkit/array';
 import { findDocuments } from './documents.ts';
@@ -8,7 +7,7 @@ import type { Database } from './tables.ts';
 /** A check-in as one reader sees it: a book that is not on their shelf is unknown to them. */
 export type Reading = { checkIn: CheckIn; book: ShelfBook | null };
 
-type ReadingFilter = { bookId?: string; from?: Day; to?: Day; limit?: number };
+type ReadingFilter = { bookId?: string; limit?: number };
 
 /** A member's check-ins, the latest first. It parses each one, so a long list is read with a `limit`. */
 export async function listReadings(db: Database, memberId: string, filter: ReadingFilter): Promise<Reading[]> {
@@ -20,8 +19,6 @@ export async function listReadings(db: Database, memberId: string, filter: Readi
     .orderBy('startMs', 'desc');
 
   if (filter.bookId) query = query.where('bookId', '=', filter.bookId);
-  if (filter.from) query = query.where('day', '>=', filter.from);
-  if (filter.to) query = query.where('day', '<=', filter.to);
   if (filter.limit) query = query.limit(filter.limit);
   const rows = await query.execute();
 

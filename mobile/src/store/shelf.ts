@@ -75,13 +75,3 @@ export async function setShelfStatus(
   const createdAt = (await findDocument(writer.db, 'shelfEntry', id))?.createdAt ?? writer.nowIso;
   await writer.put('shelfEntry', [{ id, fields: { memberId, bookId, status, createdAt } }]);
 }
-
-/** The id of the family's copy of a book, which is created if they have none. It is put on no shelf. */
-export async function findOrCreateBook(writer: Writer, book: Omit<FieldsOf<'book'>, 'createdAt'>): Promise<string> {
-  const existing = await findSameBook(writer.db, book);
-  if (existing) return existing.id;
-
-  const id = writer.newId();
-  await writer.put('book', [{ id, fields: { ...book, createdAt: writer.nowIso } }]);
-  return id;
-}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../services.ts';
-import { Chip, Strip } from './chip.tsx';
+import { Chip } from './chip.tsx';
 import { Row, useIsLargeText } from './layout.tsx';
+import { Strip } from './strip.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, SPACE, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';

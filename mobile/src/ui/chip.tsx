@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../services.ts';
 import { Text } from './text.tsx';
 import { RADIUS, SPACE, useColors } from './theme.ts';
@@ -36,21 +36,6 @@ export function Chip({ label, spokenLabel = label, role = 'radio', selected, onP
   );
 }
 
-/** One line that scrolls sideways, out to the screen's edges. */
-export function Strip({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   chip: {
     justifyContent: 'center',
@@ -59,6 +44,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.card,
   },
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.gutter },
-  stripContent: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
 });

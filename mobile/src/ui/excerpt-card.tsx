@@ -9,7 +9,7 @@ import type { ExcerptEntry } from '../store/excerpts.ts';
 import { BookCover } from './book-cover.tsx';
 import { IconButton } from './button.tsx';
 import { TouchableCard } from './card.tsx';
-import { UNKNOWN_BOOK } from './format.ts';
+import { UNKNOWN_BOOK } from './labels.ts';
 import { Column, Row } from './layout.tsx';
 import { OpeningQuote } from './opening-quote.tsx';
 import { Text } from './text.tsx';

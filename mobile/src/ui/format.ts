@@ -1,24 +1,7 @@
 import { daysBetween, type Day, type WallTime } from '@journal/domain/days';
-import type { ReadingMode, ShelfStatus } from '@journal/domain/documents';
 import { once } from 'es-toolkit/function';
 import { upperFirst } from 'es-toolkit/string';
 import type { Locale } from '../ports/clock.ts';
-
-export const UNKNOWN_BOOK = 'Unknown book';
-
-export const STATUS_LABELS: Record<ShelfStatus, string> = {
-  reading: 'Reading',
-  want: 'Want',
-  finished: 'Finished',
-  paused: 'Paused',
-};
-
-export const MODE_LABELS: Record<ReadingMode, string> = {
-  'read-to': 'Read to',
-  together: 'Read together',
-  'read-back': 'Read back',
-  alone: 'Read alone',
-};
 
 /** "25 min", "2 h", "2 h 35 min". */
 export function formatMinutes(totalMin: number): string {

@@ -1,10 +1,10 @@
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../services.ts';
 import { Avatar } from './art/avatar.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, SPACE, useColors } from './theme.ts';
+import { Tick } from './tick.tsx';
 import { Touchable } from './touchable.tsx';
 
 /** At the usual text size. */
@@ -45,19 +45,7 @@ export function MemberTile({ name, avatarKey, role, selected, hidesName, onPress
   );
 }
 
-/** Marks the corner of what is chosen, so that colour is not the only sign. */
-export function Tick(): ReactNode {
-  const colors = useColors();
-
-  return (
-    <View style={[styles.tick, { backgroundColor: colors.primary, borderColor: colors.background }]}>
-      <CheckIcon size={12} color={colors.onPrimary} weight="bold" />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', gap: SPACE.xs, padding: 2, borderRadius: RADIUS.field },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADIUS.pill },
-  tick: { position: 'absolute', end: -2, bottom: -2, padding: 4, borderWidth: 2, borderRadius: RADIUS.pill },
 });

@@ -25,3 +25,8 @@ export function useManageSubscription(): () => void {
     if (!isOpened) throw new UserError(`Open ${STORE_NAMES[purchases.store]}, and look under Subscriptions.`);
   }).run;
 }
+
+/** Opens this app's page in the phone's Settings. */
+export function useOpenSettings(): () => void {
+  return useAction(useServices().permissions.openSettings).run;
+}

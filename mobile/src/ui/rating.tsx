@@ -10,11 +10,11 @@ import { Touchable } from './touchable.tsx';
 const STAR_COUNTS = [1, 2, 3, 4, 5];
 
 /** Shows a rating. An average fills the nearest whole number of stars. */
-export function Stars({ rating, size = 16 }: { rating: number; size?: number }): ReactNode {
+export function Stars({ rating }: { rating: number }): ReactNode {
   return (
     <Row accessible role="img" aria-label={`${Number(rating.toFixed(1))} of 5 stars`}>
       {STAR_COUNTS.map((count) => (
-        <Star key={count} size={size} isFilled={count <= Math.round(rating)} />
+        <Star key={count} size={16} isFilled={count <= Math.round(rating)} />
       ))}
     </Row>
   );

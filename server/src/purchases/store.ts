@@ -23,7 +23,7 @@ export type Statement = {
   acknowledge?: () => Promise<void>;
 };
 
-export type StoreNotification = { authorization: string | undefined; body: unknown };
+type StoreNotification = { authorization: string | undefined; body: unknown };
 
 /** Both calls throw when the store cannot be asked, which is never a verdict on the purchase. */
 export type Store = {

@@ -41,8 +41,6 @@ function failureOf(sale: Sale | undefined, packageName: string) {
   return { status: 400, reason: 'purchaseTokenDoesNotMatchPackageName' };
 }
 
-export type TestGoogle = Awaited<ReturnType<typeof startTestGoogle>>;
-
 /** The Play Developer API and Google's signing keys, on loopback. Google's own libraries talk to it. */
 export async function startTestGoogle() {
   const sales = new Map<string, Sale>();

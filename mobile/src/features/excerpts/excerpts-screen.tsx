@@ -5,6 +5,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useActiveMember } from '../../journal/members.ts';
 import { useJournalQuery } from '../../journal/queries.ts';
+import { useGrowingLimit } from '../../journal/use-growing-limit.ts';
 import { listExcerpts, type ExcerptEntry } from '../../store/excerpts.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
@@ -59,22 +60,21 @@ function SearchableList({ memberId }: { memberId: string }): ReactNode {
   const list = useRef<FlashListRef<ExcerptEntry>>(null);
   useScrollToTop(list);
 
-  const [filter, setFilter] = useState({ search: '', limit: FIRST_PAGE_SIZE });
+  const [search, setSearch] = useState('');
+  const { limit, growIfFilled, reset } = useGrowingLimit(FIRST_PAGE_SIZE);
+  const filter = { search, limit };
   const entries = useJournalQuery(['excerpts', memberId, filter], (db) => listExcerpts(db, memberId, filter));
 
-  function searchFor(search: string): void {
-    setFilter({ search, limit: FIRST_PAGE_SIZE });
+  function searchFor(typed: string): void {
+    setSearch(typed);
+    reset();
     list.current?.scrollToTop();
-  }
-
-  function showMore(): void {
-    if (entries?.length === filter.limit) setFilter({ ...filter, limit: filter.limit * 2 });
   }
 
   return (
     <>
       <View style={styles.search}>
-        <SearchBox label="Search excerpts" value={filter.search} onChange={searchFor} />
+        <SearchBox label="Search excerpts" value={search} onChange={searchFor} />
       </View>
       <FlashList
         {...LIST_PROPS}
@@ -82,7 +82,7 @@ function SearchableList({ memberId }: { memberId: string }): ReactNode {
         data={entries}
         keyExtractor={({ excerpt }) => excerpt.id}
         renderItem={renderEntry}
-        onEndReached={showMore}
+        onEndReached={() => growIfFilled(entries?.length)}
         onEndReachedThreshold={2}
         ListEmptyComponent={
           entries && (

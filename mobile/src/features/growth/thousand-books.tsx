@@ -2,13 +2,14 @@ import { plural } from '@journal/domain/text';
 import { clamp } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BOOKS_GOAL } from '../../store/journey.ts';
 import { Card } from '../../ui/card.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { seriesColor } from '../../ui/palette.ts';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS, SPACE, useColors } from '../../ui/theme.ts';
 
+/** As in libraries' "1,000 books before kindergarten" programmes. */
+const BOOKS_GOAL = 1_000;
 const SPINE_HEIGHTS = [40, 46, 36, 43, 48, 38, 44, 35, 47, 41, 37, 45, 48, 39, 43, 36, 46, 40, 44, 48];
 const BOOKS_PER_SPINE = BOOKS_GOAL / SPINE_HEIGHTS.length;
 

@@ -1,18 +1,17 @@
 import { wallTimeAt, type Day } from '@journal/domain/days';
 import { FlashList } from '@shopify/flash-list';
-import { useRouter } from 'expo-router';
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRouteMember } from '../../journal/members.ts';
 import { useJournalQuery } from '../../journal/queries.ts';
+import { useGrowingLimit } from '../../journal/use-growing-limit.ts';
 import type { Reading } from '../../store/readings.ts';
-import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { formatMinutes, memberScreenTitle } from '../../ui/format.ts';
 import { ReadingRow } from '../../ui/reading-row.tsx';
 import { LIST_PROPS, Screen } from '../../ui/screen.tsx';
 import { Spread } from '../../ui/spread.tsx';
+import { StartCheckInButton } from '../../ui/start-check-in-button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACE, useColors } from '../../ui/theme.ts';
 import { useFormat } from '../../ui/use-format.ts';
@@ -20,20 +19,13 @@ import { FIRST_PAGE_SIZE, readHistory } from './history.ts';
 
 export function HistoryScreen(): ReactNode {
   const { id: memberId, name } = useRouteMember();
-  const router = useRouter();
-  const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
+  const { limit, growIfFilled } = useGrowingLimit(FIRST_PAGE_SIZE);
   const history = useJournalQuery(['history', memberId, limit], (db) => readHistory(db, memberId, limit));
   const title = memberScreenTitle(name, 'history');
 
-  // Each step reads from the top again, so it doubles: all the steps together then cost twice the last.
-  function showMore(): void {
-    if (history?.checkInCount === limit) setLimit(limit * 2);
-  }
-
   if (history?.checkInCount === 0) {
-    const start = (): void => router.navigate({ pathname: '/check-in', params: { memberId } });
     return (
-      <Screen title={title} footer={<Button label="Start check-in" icon={PlayIcon} onPress={start} />}>
+      <Screen title={title} footer={<StartCheckInButton memberId={memberId} />}>
         <EmptyState
           art="moon"
           title="No reading yet"
@@ -50,7 +42,7 @@ export function HistoryScreen(): ReactNode {
         data={history?.rows}
         keyExtractor={(row) => (row.kind === 'day' ? row.day : row.reading.checkIn.id)}
         getItemType={({ kind }) => kind}
-        onEndReached={showMore}
+        onEndReached={() => growIfFilled(history?.checkInCount)}
         onEndReachedThreshold={2}
         renderItem={({ item }) =>
           item.kind === 'day' ? <DayHeading {...item} /> : <TimedReading reading={item.reading} memberId={memberId} />

@@ -6,7 +6,7 @@ import type { Database } from '../../store/tables.ts';
 
 export const FIRST_PAGE_SIZE = 60;
 
-export type HistoryRow = { kind: 'day'; day: Day; minutes: number } | { kind: 'reading'; reading: Reading };
+type HistoryRow = { kind: 'day'; day: Day; minutes: number } | { kind: 'reading'; reading: Reading };
 export type History = { rows: HistoryRow[]; checkInCount: number };
 
 /** A member's latest check-ins under their days. A day's minutes are whole, even where `limit` cuts its rows short. */

@@ -1,13 +1,12 @@
 import { useRouter } from 'expo-router';
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMembers } from '../../journal/members.ts';
 import { useSetting } from '../../journal/queries.ts';
 import { RUNNING_TIMER } from '../../store/timer.ts';
-import { Button } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { StartCheckInButton } from '../../ui/start-check-in-button.tsx';
 import { RADIUS, TOUCH, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { TimerBar } from './timer-bar.tsx';
@@ -28,7 +27,7 @@ export function HomeActions(): ReactNode {
     <>
       {timer && timedReader && <TimerBar timer={timer} name={timedReader.name} onPress={openTimer} />}
       <Row gap="md">
-        <Button large grow label="Start check-in" icon={PlayIcon} onPress={() => router.navigate('/check-in')} />
+        <StartCheckInButton large grow />
         {!timedReader && (
           <Touchable label="Start timer" onPress={openTimer} style={[styles.round, { borderColor: colors.primary }]}>
             <TimerIcon size={28} color={colors.primary} weight="bold" />

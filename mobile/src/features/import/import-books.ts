@@ -1,7 +1,7 @@
 import type { BookToShelve } from '@journal/domain/book-details';
 import type { BookList, RowReport } from '@journal/domain/book-list/read-book-list';
 import { chunk, partition, sortBy } from 'es-toolkit/array';
-import { createPlanner, writeAdditions } from '../../store/add-books.ts';
+import { createAdditionPlanner, writeAdditions } from '../../store/add-books.ts';
 import type { Writer } from '../../store/writer.ts';
 
 /** The phone's database works on another thread, so the screen can draw while each step is written. */
@@ -20,7 +20,7 @@ export async function previewImport(
   memberId: string,
   { books, skipped, changed }: BookList,
 ): Promise<ImportPreview> {
-  const plan = await createPlanner(journal, memberId);
+  const plan = await createAdditionPlanner(journal, memberId);
   const [alreadyThere, fresh] = partition(books, (book) => plan(book).outcome === 'already-here');
   return { fresh, alreadyThere, skipped, changed };
 }
@@ -32,7 +32,7 @@ export async function importBooks(
   books: readonly BookToShelve[],
   onProgress?: (doneCount: number) => void,
 ): Promise<number> {
-  const plan = await createPlanner(writer, memberId);
+  const plan = await createAdditionPlanner(writer, memberId);
   const additions = books.map(plan).filter(({ outcome }) => outcome !== 'already-here');
   let doneCount = 0;
 

@@ -10,7 +10,7 @@ import { BookCover } from '../../ui/book-cover.tsx';
 import { Card } from '../../ui/card.tsx';
 import { ChipTrack } from '../../ui/chip-track.tsx';
 import { Figure } from '../../ui/figure.tsx';
-import { STATUS_LABELS } from '../../ui/format.ts';
+import { STATUS_LABELS } from '../../ui/labels.ts';
 import { Column, Row } from '../../ui/layout.tsx';
 import { LIST_PROPS } from '../../ui/screen.tsx';
 import { Spread } from '../../ui/spread.tsx';

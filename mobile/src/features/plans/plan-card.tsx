@@ -1,7 +1,6 @@
 import type { Day } from '@journal/domain/days';
 import type { Plan } from '@journal/domain/documents';
 import { isRunningOn, meetsTarget } from '@journal/domain/plans';
-import { plural } from '@journal/domain/text';
 import { useRouter } from 'expo-router';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactNode } from 'react';
@@ -16,6 +15,7 @@ import { formatMinutes } from '../../ui/format.ts';
 import { Column, Row } from '../../ui/layout.tsx';
 import { MonthCalendar, type DayMark } from '../../ui/month-calendar.tsx';
 import { formatPeriod } from '../../ui/period-words.ts';
+import { describeDaysMet, GOAL_MET } from '../../ui/plan-words.ts';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
@@ -52,7 +52,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
       </Row>
 
       <Row wrap gap="xs" style={styles.tally}>
-        <Text variant="strong">{`${metDayCount} of ${plural(dayCount, 'day')}`}</Text>
+        <Text variant="strong">{describeDaysMet(standing)}</Text>
         <Text variant="label" tone="primary">
           {newsOf(standing, today)}
         </Text>
@@ -67,7 +67,7 @@ function newsOf({ plan, status, todayMin, isTodayMet }: PlanStanding, today: Day
   if (status === 'done') return 'Every day met';
   if (status === 'missed') return 'Ended';
   if (today < plan.startDate) return 'Not started yet';
-  return isTodayMet ? 'Today’s goal met' : `${formatMinutes(plan.dailyTargetMin - todayMin)} to go today`;
+  return isTodayMet ? GOAL_MET : `${formatMinutes(plan.dailyTargetMin - todayMin)} to go today`;
 }
 
 function markOf({ plan, days }: PlanStanding, day: Day, today: Day): DayMark {

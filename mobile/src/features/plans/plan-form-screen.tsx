@@ -7,11 +7,10 @@ import { useRouteMember } from '../../journal/members.ts';
 import { useLoadedOnce } from '../../journal/queries.ts';
 import { useToday } from '../../journal/today.ts';
 import { useServices } from '../../services.ts';
-import { EmptyState } from '../../ui/empty-state.tsx';
 import { BookField } from '../../ui/form/book-field.tsx';
 import { DeleteButton } from '../../ui/form/delete-button.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
-import { Screen } from '../../ui/screen.tsx';
+import { LoadingOrGone } from '../../ui/loading-or-gone.tsx';
 import { DatesField, ReminderField, TargetField } from './plan-fields.tsx';
 import {
   addPlan,
@@ -23,20 +22,14 @@ import {
   type PlanValues,
 } from './plan-form.ts';
 
+const GONE = { art: 'plans', title: 'This plan is gone', message: 'It was deleted on another phone.' } as const;
+
 export function PlanFormScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { values, save } = usePlanForm(id);
   const title = id ? 'Edit plan' : 'New plan';
 
-  if (!values) {
-    return (
-      <Screen title={title}>
-        {values === null && (
-          <EmptyState art="plans" title="This plan is gone" message="It was deleted on another phone." />
-        )}
-      </Screen>
-    );
-  }
+  if (!values) return <LoadingOrGone title={title} isGone={values === null} whenGone={GONE} />;
 
   return (
     <FormScreen title={title} initialValues={values} schema={planFormSchema} onSubmit={save}>

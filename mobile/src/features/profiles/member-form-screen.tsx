@@ -4,13 +4,14 @@ import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { DeleteButton } from '../../ui/form/delete-button.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
+import { ROLE_LABELS } from '../../ui/labels.ts';
 import { ParentGate } from '../../ui/parent-gate.tsx';
 import { AvatarField } from './avatar-field.tsx';
 import { useMemberForm } from './use-member-form.ts';
 
 const ROLES = [
-  { value: 'child', label: 'Child' },
-  { value: 'parent', label: 'Parent' },
+  { value: 'child', label: ROLE_LABELS.child },
+  { value: 'parent', label: ROLE_LABELS.parent },
 ];
 
 export function MemberFormScreen(): ReactNode {

@@ -1,5 +1,6 @@
 import { memberSchema, type FieldsOf, type Member } from '@journal/domain/documents';
 import { canAddMember, FREE_MEMBER_LIMIT } from '@journal/domain/premium';
+import { yearOf } from '@journal/domain/stats/years';
 import { changedFields } from '@journal/domain/sync/changes';
 import { typedText, typedWholeNumber } from '@journal/domain/typed';
 import { useLocalSearchParams, useRouter } from 'expo-router';
@@ -28,7 +29,7 @@ export function useMemberForm(): { member: Member | undefined; form: FormOptions
   const [member] = useState(() => members.find((each) => each.id === id));
   // As the form opened, since the save itself takes the name.
   const [taken] = useState(() => takenNames(members, member));
-  const schema = memberFormSchema(Number(useToday().slice(0, 4)), taken);
+  const schema = memberFormSchema(yearOf(useToday()), taken);
 
   async function add(fields: MemberFields): Promise<void> {
     if (!canAddMember(family, members.length, clock.nowMs())) {

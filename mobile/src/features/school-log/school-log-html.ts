@@ -2,7 +2,8 @@ import type { Period } from '@journal/domain/stats/periods';
 import { plural } from '@journal/domain/text';
 import { sumBy } from 'es-toolkit/math';
 import { escape } from 'es-toolkit/string';
-import { MODE_LABELS, UNKNOWN_BOOK, type Format } from '../../ui/format.ts';
+import type { Format } from '../../ui/format.ts';
+import { MODE_LABELS, UNKNOWN_BOOK } from '../../ui/labels.ts';
 import { LIGHT } from '../../ui/palette.ts';
 import { describePages, type LogRow } from './school-log.ts';
 

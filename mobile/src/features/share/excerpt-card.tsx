@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import type { ShelfBook } from '../../store/shelf.ts';
 import { OpeningQuote } from '../../ui/opening-quote.tsx';
 import { CardText, useCardLook } from './card-look.tsx';
-import { setExcerpt } from './excerpt-setting.ts';
+import { typesetExcerpt } from './typeset-excerpt.ts';
 
 type Props = { excerpt: Excerpt; book: ShelfBook | null; name: string | null };
 
 /** The note stays off the card: it is the family's own, and may name the child. */
 export function ExcerptCard({ excerpt, book, name }: Props): ReactNode {
   const { unit, colors } = useCardLook();
-  const { text, size, isCentred } = setExcerpt(excerpt.text);
+  const { text, size, isCentred } = typesetExcerpt(excerpt.text);
   const credits = [book?.author, excerpt.page && `page ${excerpt.page}`, name && `kept by ${name}`].filter(Boolean);
 
   return (

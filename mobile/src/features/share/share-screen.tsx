@@ -7,10 +7,11 @@ import { useLoadedOnce } from '../../journal/queries.ts';
 import { useToday } from '../../journal/today.ts';
 import { useServices } from '../../services.ts';
 import { Button } from '../../ui/button.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { ListCard } from '../../ui/list-row.tsx';
+import { LoadingOrGone } from '../../ui/loading-or-gone.tsx';
 import { Notice } from '../../ui/notice.tsx';
+import { useOpenSettings } from '../../ui/outside-links.ts';
 import { ParentGate } from '../../ui/parent-gate.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
@@ -23,6 +24,11 @@ import { ReportCard } from './report-card.tsx';
 import { useCardExport } from './use-card-export.ts';
 
 const TITLE = 'Share a card';
+const GONE = {
+  art: 'search',
+  title: 'Nothing to share',
+  message: 'It may have been deleted on another phone.',
+} as const;
 
 export function ShareScreen(): ReactNode {
   const params = useLocalSearchParams<CardParams>();
@@ -36,18 +42,14 @@ export function ShareScreen(): ReactNode {
       {subject ? (
         <Composer subject={subject} memberName={member.name} />
       ) : (
-        <Screen title={TITLE}>
-          {subject === null && (
-            <EmptyState art="search" title="Nothing to share" message="It may have been deleted on another phone." />
-          )}
-        </Screen>
+        <LoadingOrGone title={TITLE} isGone={subject === null} whenGone={GONE} />
       )}
     </ParentGate>
   );
 }
 
 function Composer({ subject, memberName }: { subject: CardSubject; memberName: string }): ReactNode {
-  const { permissions } = useServices();
+  const openSettings = useOpenSettings();
   const { cardRef, share, save, isPhotosDenied } = useCardExport();
   const [backdrop, setBackdrop] = useState(FIRST_BACKDROP);
   const [showsName, setShowsName] = useState(true);
@@ -55,7 +57,7 @@ function Composer({ subject, memberName }: { subject: CardSubject; memberName: s
   const footer = (
     <>
       {isPhotosDenied && (
-        <Notice tone="warning" action={{ label: 'Open Settings', onPress: () => void permissions.openSettings() }}>
+        <Notice tone="warning" action={{ label: 'Open Settings', onPress: openSettings }}>
           Saving to Photos is switched off for this app. You can still share the card.
         </Notice>
       )}

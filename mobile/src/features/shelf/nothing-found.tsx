@@ -2,7 +2,7 @@ import type { ShelfStatus } from '@journal/domain/documents';
 import type { ReactNode } from 'react';
 import type { Filter } from '../../journal/use-shelf.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { STATUS_LABELS } from '../../ui/format.ts';
+import { STATUS_LABELS } from '../../ui/labels.ts';
 
 const WORDS: Record<ShelfStatus, { title: string; message: string }> = {
   reading: { title: 'Nothing on the go', message: 'Check in with a book, and it moves here.' },

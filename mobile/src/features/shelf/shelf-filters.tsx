@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Filter } from '../../journal/use-shelf.ts';
 import { ChipLine } from '../../ui/chip-track.tsx';
+import { STATUS_CHOICES } from '../../ui/labels.ts';
 import { Column } from '../../ui/layout.tsx';
 import { SearchBox } from '../../ui/search-box.tsx';
 import { SPACE } from '../../ui/theme.ts';
-import { STATUS_CHOICES } from './status-choices.ts';
 
 const CHOICES = [{ value: 'all', label: 'All' } as const, ...STATUS_CHOICES];
 

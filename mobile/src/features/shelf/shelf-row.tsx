@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ShelfBook } from '../../store/shelf.ts';
 import { BookCover, COVER_RATIO } from '../../ui/book-cover.tsx';
-import { STATUS_LABELS } from '../../ui/format.ts';
+import { STATUS_LABELS } from '../../ui/labels.ts';
 import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';

@@ -13,11 +13,11 @@ import { isShelfBare, type ShelfBook } from '../../store/shelf.ts';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Row } from '../../ui/layout.tsx';
-import { ScannedBooksNotice } from '../../ui/scanned-books-notice.tsx';
 import { LIST_PROPS } from '../../ui/screen.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { NothingFound } from './nothing-found.tsx';
+import { ScannedBooksNotice } from './scanned-books-notice.tsx';
 import { ShelfFilters } from './shelf-filters.tsx';
 import { ShelfRow, useShelfLayout } from './shelf-row.tsx';
 

@@ -1,13 +1,11 @@
 import type { Member } from '@journal/domain/documents';
 import type { Period } from '@journal/domain/stats/periods';
-import { useRouter } from 'expo-router';
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactNode } from 'react';
 import { useActiveMember } from '../../journal/members.ts';
 import { useJournalQuery } from '../../journal/queries.ts';
 import { useToday } from '../../journal/today.ts';
-import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { StartCheckInButton } from '../../ui/start-check-in-button.tsx';
 import { TabScreen } from '../../ui/tab-screen.tsx';
 import { AdvancedStats } from './advanced/advanced-stats.tsx';
 import { CheckInsCard } from './check-ins-card.tsx';
@@ -60,13 +58,8 @@ function OverviewCards({ memberId, history, children }: OverviewProps): ReactNod
 }
 
 function NoStatsYet({ member }: { member: Member }): ReactNode {
-  const router = useRouter();
-
   return (
-    <TabScreen
-      title="Stats"
-      footer={<Button label="Start check-in" icon={PlayIcon} onPress={() => router.navigate('/check-in')} />}
-    >
+    <TabScreen title="Stats" footer={<StartCheckInButton />}>
       <EmptyState
         art="stats"
         title="It starts with one story"

@@ -16,7 +16,7 @@ export function useOverview(memberId: string, history: Period): { overview?: Ove
   const [pastDay, setPastDay] = useState<Day>();
 
   const choice = { unit, day: pastDay ?? history.to, firstWeekday };
-  const overview = useJournalQuery(['overview', memberId, choice], (db) => readOverview(db, memberId, choice));
+  const overview = useJournalQuery(['stats-overview', memberId, choice], (db) => readOverview(db, memberId, choice));
   const page = pageWith(choice.day, unit, firstWeekday);
 
   function turnTo(day: Day): void {

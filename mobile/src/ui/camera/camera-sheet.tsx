@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { usePermission } from '../../ports/use-permission.ts';
-import { useServices } from '../../services.ts';
 import { Button } from '../button.tsx';
 import { EmptyState } from '../empty-state.tsx';
+import { useOpenSettings } from '../outside-links.ts';
 import { Sheet } from '../sheet.tsx';
-import { useAction } from '../use-action.ts';
 import { usePhotoLibrary } from './use-photo-library.ts';
 import { Viewfinder } from './viewfinder.tsx';
 
@@ -22,7 +21,7 @@ type Props = {
 /** Takes one photo without leaving a form. It is open for as long as it is mounted. */
 export function CameraSheet({ title, purpose = title, onPhoto, onClose, children }: Props): ReactNode {
   const permission = usePermission('camera');
-  const openSettings = useAction(useServices().permissions.openSettings);
+  const openSettings = useOpenSettings();
 
   function finish(uri: string): void {
     onPhoto(uri);
@@ -35,7 +34,7 @@ export function CameraSheet({ title, purpose = title, onPhoto, onClose, children
   if (permission === 'denied') {
     const footer = (
       <>
-        <Button label="Open Settings" onPress={openSettings.run} />
+        <Button label="Open Settings" onPress={openSettings} />
         <Button kind="quiet" label="Pick a photo" onPress={openLibrary} />
       </>
     );

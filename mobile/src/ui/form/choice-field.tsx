@@ -1,15 +1,19 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ChipTrack } from '../chip-track.tsx';
-import { Field, useFormField } from './field.tsx';
+import { Field, useFormField, type FormField } from './field.tsx';
 
 type Props = { name: string; label: string; choices: readonly { value: string; label: string }[] };
 
-export function ChoiceField({ name, label, choices }: Props): ReactNode {
-  const { value, error, setValue } = useFormField<string>(name);
+export function ChoiceField(props: Props): ReactNode {
+  return <Choices {...props} {...useFormField<string>(props.name)} />;
+}
+
+const Choices = memo(function Choices(props: Props & FormField<string>): ReactNode {
+  const { label, choices, value, error, setValue } = props;
 
   return (
     <Field label={label} error={error}>
       <ChipTrack choices={choices} chosen={value} onChoose={setValue} />
     </Field>
   );
-}
+});

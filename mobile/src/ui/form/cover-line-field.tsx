@@ -1,7 +1,8 @@
 import { LIMITS } from '@journal/domain/limits';
 import { memo, type ComponentProps, type ReactNode } from 'react';
-import { Chip, Strip } from '../chip.tsx';
+import { Chip } from '../chip.tsx';
 import { Column } from '../layout.tsx';
+import { Strip } from '../strip.tsx';
 import { useFormField, type FormField } from './field.tsx';
 import { TextField } from './text-field.tsx';
 

@@ -1,4 +1,3 @@
-import { mapValues } from 'es-toolkit/object';
 import { useFormik, type FormikContextType, type FormikValues } from 'formik';
 import { useRef, useState } from 'react';
 import type { z } from 'zod';
@@ -12,22 +11,19 @@ export type FormOptions<Values, Parsed> = {
   onSubmit: (parsed: Parsed, openedWith: Values) => Promise<void>;
   /** The user chose to throw the changes away. */
   onDiscard?: () => void;
-  /** For a form that opens valid. Otherwise a field's error waits until the user has left the field. */
-  showsErrorsAtOnce?: boolean;
 };
 
 export type Form<Values> = { formik: FormikContextType<Values>; failure: string | undefined };
 
 /** A form is saved once: after a success it stays submitting, so a double tap cannot save twice. */
 export function useForm<Values extends FormikValues, Parsed>(options: FormOptions<Values, Parsed>): Form<Values> {
-  const { initialValues, schema, onSubmit, onDiscard, showsErrorsAtOnce } = options;
+  const { initialValues, schema, onSubmit, onDiscard } = options;
   const explainFailure = useExplainFailure();
   const [failure, setFailure] = useState<string>();
   const hasStarted = useRef(false);
 
   const formik: FormikContextType<Values> = useFormik<Values>({
     initialValues,
-    initialTouched: showsErrorsAtOnce ? everyFieldOf(initialValues) : {},
     validateOnBlur: false,
     onReset: onDiscard,
     validate: (values) => errorsByField(schema, values),
@@ -45,10 +41,6 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
   });
 
   return { formik, failure };
-}
-
-function everyFieldOf(values: FormikValues): object {
-  return mapValues(values, () => true);
 }
 
 function errorsByField(schema: z.ZodType, values: unknown): Record<string, string> {

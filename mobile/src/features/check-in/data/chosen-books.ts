@@ -3,7 +3,7 @@ import type { ChosenBook } from '@journal/domain/check-in/values';
 import { titleAuthorKey } from '@journal/domain/same-book';
 import { sql } from 'kysely';
 import { stoppedPageOf } from '../../../store/bookmark.ts';
-import { BOOK_SUMMARY_COLUMNS, findOrCreateBook, listShelf, type BookSummary } from '../../../store/shelf.ts';
+import { BOOK_SUMMARY_COLUMNS, findSameBook, listShelf, type BookSummary } from '../../../store/shelf.ts';
 import type { Database } from '../../../store/tables.ts';
 import type { Writer } from '../../../store/writer.ts';
 import { shelve } from './shelve.ts';
@@ -33,13 +33,17 @@ export async function isTitleOnShelf(db: Database, memberId: string, title: stri
 /** Puts a title on a member's shelf. No author is typed here, so the family's one book of that title is taken for it. */
 export async function addTitle(writer: Writer, memberId: string, title: string): Promise<BookSummary> {
   const [known, namesake] = await booksTitled(writer.db, title);
-  const book = known && !namesake ? known : await createTitle(writer, title);
+  const book = known && !namesake ? known : await findOrCreateAuthorless(writer, title);
 
   await shelve(writer, [memberId], [{ id: book.id, readToEnd: false }]);
   return book;
 }
 
-async function createTitle(writer: Writer, title: string): Promise<BookSummary> {
-  const id = await findOrCreateBook(writer, { title, tags: [] });
+async function findOrCreateAuthorless(writer: Writer, title: string): Promise<BookSummary> {
+  const existing = await findSameBook(writer.db, { title });
+  if (existing) return existing;
+
+  const id = writer.newId();
+  await writer.put('book', [{ id, fields: { title, tags: [], createdAt: writer.nowIso } }]);
   return { id, title, author: null, coverImageKey: null, totalPages: null };
 }

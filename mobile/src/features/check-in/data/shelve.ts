@@ -1,4 +1,4 @@
-import type { BookRead } from '@journal/domain/check-in/form';
+import type { SittingBook } from '@journal/domain/check-in/form';
 import { statusAfterReading } from '@journal/domain/check-in/shelving';
 import { shelfEntryId } from '@journal/domain/documents';
 import { keyBy, partition } from 'es-toolkit/array';
@@ -6,7 +6,7 @@ import { findDocuments } from '../../../store/documents.ts';
 import type { Entry, Writer } from '../../../store/writer.ts';
 
 /** Puts the books that were read on each reader's shelf. */
-export async function shelve(writer: Writer, readerIds: string[], books: BookRead[]): Promise<void> {
+export async function shelve(writer: Writer, readerIds: string[], books: SittingBook[]): Promise<void> {
   const places = readerIds.flatMap((memberId) =>
     books.map((book) => ({ id: shelfEntryId(memberId, book.id), memberId, book })),
   );

@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { useRouteMember } from '../../../journal/members.ts';
 import { useLoadedOnce } from '../../../journal/queries.ts';
 import { useServices } from '../../../services.ts';
-import { EmptyState } from '../../../ui/empty-state.tsx';
 import { DraftFormScreen } from '../../../ui/form/draft-form-screen.tsx';
 import { memberScreenTitle } from '../../../ui/format.ts';
-import { Screen } from '../../../ui/screen.tsx';
+import { LoadingOrGone } from '../../../ui/loading-or-gone.tsx';
 import { openNew, openSaved, type Opening } from '../data/open-editor.ts';
 import { BooksField } from './books-field.tsx';
 import { DeleteCheckInButton } from './delete-check-in-button.tsx';
@@ -17,6 +16,8 @@ import { CoReadersField, ModeField } from './readers-fields.tsx';
 import { TimeField } from './time-field.tsx';
 import { TimerButton, TimerNotice } from './timer-link.tsx';
 import { useCheckInForm } from './use-check-in-form.ts';
+
+const GONE = { art: 'search', title: 'This check-in is gone', message: 'Someone has deleted it.' } as const;
 
 type Params = { id?: string; bookId?: string };
 
@@ -34,11 +35,7 @@ function EditorLoader({ member, id, bookId }: Params & { member: Member }): Reac
   const opening = useLoadedOnce((db) => (id ? openSaved(db, member, id) : openNew(db, member, clock.nowMs(), bookId)));
   if (opening) return <Editor opening={opening} />;
 
-  return (
-    <Screen title={titleFor(member)}>
-      {opening === null && <EmptyState art="search" title="This check-in is gone" message="Someone has deleted it." />}
-    </Screen>
-  );
+  return <LoadingOrGone title={titleFor(member)} isGone={opening === null} whenGone={GONE} />;
 }
 
 function Editor({ opening }: { opening: Opening }): ReactNode {

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../services.ts';
 import type { BookSummary } from '../../../store/shelf.ts';
 import { BookCover, COVER_RATIO } from '../../../ui/book-cover.tsx';
-import { Strip } from '../../../ui/chip.tsx';
-import { Tick } from '../../../ui/member-tile.tsx';
+import { Strip } from '../../../ui/strip.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { RADIUS, SPACE, useColors } from '../../../ui/theme.ts';
+import { Tick } from '../../../ui/tick.tsx';
 import { Touchable } from '../../../ui/touchable.tsx';
 
 const COVER_WIDTH = 68;

@@ -3,10 +3,9 @@ import { xor } from 'es-toolkit/array';
 import { memo, type ReactNode } from 'react';
 import { useMembers } from '../../../journal/members.ts';
 import { ChipTrack } from '../../../ui/chip-track.tsx';
-import { Strip } from '../../../ui/chip.tsx';
 import { Field, useFormField, type FormField } from '../../../ui/form/field.tsx';
-import { MODE_LABELS } from '../../../ui/format.ts';
-import { MemberTile } from '../../../ui/member-tile.tsx';
+import { MODE_LABELS } from '../../../ui/labels.ts';
+import { MemberStrip } from '../../../ui/member-strip.tsx';
 
 export function CoReadersField({ memberId }: { memberId: string }): ReactNode {
   return <CoReaders memberId={memberId} {...useFormField<string[]>('coReaderIds')} />;
@@ -19,18 +18,7 @@ const CoReaders = memo(function CoReaders(props: FormField<string[]> & { memberI
 
   return (
     <Field label="Read with">
-      <Strip>
-        {others.map(({ id, name, avatarKey }) => (
-          <MemberTile
-            key={id}
-            role="checkbox"
-            name={name}
-            avatarKey={avatarKey}
-            selected={value.includes(id)}
-            onPress={() => setValue(xor(value, [id]))}
-          />
-        ))}
-      </Strip>
+      <MemberStrip members={others} chosenIds={value} onToggle={(id) => setValue(xor(value, [id]))} />
     </Field>
   );
 });

@@ -8,12 +8,11 @@ import { useActiveMember } from '../../../journal/members.ts';
 import { useLoadedOnce } from '../../../journal/queries.ts';
 import { useServices } from '../../../services.ts';
 import { forgetDraft } from '../../../store/drafts.ts';
-import { EmptyState } from '../../../ui/empty-state.tsx';
 import { BookField } from '../../../ui/form/book-field.tsx';
 import { DeleteButton } from '../../../ui/form/delete-button.tsx';
 import { DraftFormScreen } from '../../../ui/form/draft-form-screen.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
-import { Screen } from '../../../ui/screen.tsx';
+import { LoadingOrGone } from '../../../ui/loading-or-gone.tsx';
 import { TYPE } from '../../../ui/theme.ts';
 import {
   addExcerpt,
@@ -26,6 +25,8 @@ import {
 } from './excerpt-form.ts';
 import { PagePhotoField } from './page-photo-field.tsx';
 
+const GONE = { art: 'excerpts', title: 'This excerpt is gone', message: 'Someone has deleted it.' } as const;
+
 /** Edits the excerpt that the route's `id` names, or writes a new one, from the route's `bookId` if it has one. */
 export function ExcerptScreen(): ReactNode {
   const { id, bookId } = useLocalSearchParams<{ id?: string; bookId?: string }>();
@@ -35,15 +36,7 @@ export function ExcerptScreen(): ReactNode {
   const save = useSaveExcerpt(id, draftKey);
   const title = id ? 'Edit excerpt' : 'New excerpt';
 
-  if (!values) {
-    return (
-      <Screen title={title}>
-        {values === null && (
-          <EmptyState art="excerpts" title="This excerpt is gone" message="Someone has deleted it." />
-        )}
-      </Screen>
-    );
-  }
+  if (!values) return <LoadingOrGone title={title} isGone={values === null} whenGone={GONE} />;
 
   return (
     <DraftFormScreen

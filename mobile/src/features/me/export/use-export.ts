@@ -8,7 +8,7 @@ import { useAction } from '../../../ui/use-action.ts';
 import { describeUnsent } from '../unsent-words.ts';
 import { syncFirst } from './sync-first.ts';
 
-export type ExportStage =
+type ExportStage =
   | { name: 'idle' }
   | { name: 'syncing' }
   | { name: 'downloading'; receivedBytes: number; estimatedBytes: number }

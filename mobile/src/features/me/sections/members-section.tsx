@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { useAddMember } from '../../../journal/family.ts';
 import { useMembers } from '../../../journal/members.ts';
 import { Avatar } from '../../../ui/art/avatar.tsx';
+import { ROLE_LABELS } from '../../../ui/labels.ts';
 import { ListCard, ListRow } from '../../../ui/list-row.tsx';
 import { Section } from '../../../ui/section.tsx';
-
-const ROLES = { child: 'Child', parent: 'Parent' };
 
 export function MembersSection(): ReactNode {
   const router = useRouter();
@@ -33,5 +32,5 @@ export function MembersSection(): ReactNode {
 }
 
 function describe({ role, birthYear }: Member): string {
-  return birthYear ? `${ROLES[role]} · born ${birthYear}` : ROLES[role];
+  return birthYear ? `${ROLE_LABELS[role]} · born ${birthYear}` : ROLE_LABELS[role];
 }

@@ -1,14 +1,11 @@
-import { SHELF_STATUSES, type ShelfStatus } from '@journal/domain/documents';
+import type { ShelfStatus } from '@journal/domain/documents';
 import { xor } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useMembers } from '../../../journal/members.ts';
 import { ChipTrack } from '../../../ui/chip-track.tsx';
-import { Strip } from '../../../ui/chip.tsx';
 import { Field } from '../../../ui/form/field.tsx';
-import { STATUS_LABELS } from '../../../ui/format.ts';
-import { MemberTile } from '../../../ui/member-tile.tsx';
-
-const STATUSES = SHELF_STATUSES.map((status) => ({ value: status, label: STATUS_LABELS[status] }));
+import { STATUS_CHOICES } from '../../../ui/labels.ts';
+import { MemberStrip } from '../../../ui/member-strip.tsx';
 
 export type Destination = { memberIds: string[]; status: ShelfStatus };
 
@@ -22,20 +19,17 @@ export function DestinationFields({ destination: { memberIds, status }, onChange
   return (
     <>
       <Field label="Whose shelf?" error={hasMember ? undefined : 'Choose at least one.'}>
-        <Strip>
-          {members.map(({ id, name, avatarKey }) => (
-            <MemberTile
-              key={id}
-              role="checkbox"
-              name={name}
-              avatarKey={avatarKey}
-              selected={memberIds.includes(id)}
-              onPress={() => onChange({ memberIds: xor(memberIds, [id]), status })}
-            />
-          ))}
-        </Strip>
+        <MemberStrip
+          members={members}
+          chosenIds={memberIds}
+          onToggle={(id) => onChange({ memberIds: xor(memberIds, [id]), status })}
+        />
       </Field>
-      <ChipTrack choices={STATUSES} chosen={status} onChoose={(chosen) => onChange({ memberIds, status: chosen })} />
+      <ChipTrack
+        choices={STATUS_CHOICES}
+        chosen={status}
+        onChoose={(chosen) => onChange({ memberIds, status: chosen })}
+      />
     </>
   );
 }

@@ -7,15 +7,15 @@ import { z } from 'zod';
 import { useStore } from '../../../journal/journal.ts';
 import { useLoadedOnce } from '../../../journal/queries.ts';
 import { BookCover } from '../../../ui/book-cover.tsx';
-import { EmptyState } from '../../../ui/empty-state.tsx';
 import { CoverLineField } from '../../../ui/form/cover-line-field.tsx';
 import { FormScreen } from '../../../ui/form/form-screen.tsx';
 import { Column } from '../../../ui/layout.tsx';
-import { Screen } from '../../../ui/screen.tsx';
+import { LoadingOrGone } from '../../../ui/loading-or-gone.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { changeScanned, findScanned } from '../data/scanned-list.ts';
 
 const TITLE = 'Scanned book';
+const GONE = { art: 'search', title: 'Not on the list', message: 'It was added or left out. Scan it again.' } as const;
 
 const formSchema = z.object({
   title: typedText(bookSchema.shape.title),
@@ -30,15 +30,7 @@ export function ScannedBookScreen(): ReactNode {
   const store = useStore();
   const book = useLoadedOnce((db) => findScanned(db, isbn));
 
-  if (!book) {
-    return (
-      <Screen title={TITLE}>
-        {book === null && (
-          <EmptyState art="search" title="Not on the list" message="It was added or left out. Scan it again." />
-        )}
-      </Screen>
-    );
-  }
+  if (!book) return <LoadingOrGone title={TITLE} isGone={book === null} whenGone={GONE} />;
 
   const lines = book.coverLines ?? [];
   const values = { title: book.title ?? '', author: book.author ?? '', publisher: book.publisher ?? '' };

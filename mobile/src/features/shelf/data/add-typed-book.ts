@@ -1,5 +1,5 @@
 import type { BookToShelve } from '@journal/domain/book-details';
-import { createPlanner, writeAdditions, type Addition } from '../../../store/add-books.ts';
+import { createAdditionPlanner, writeAdditions, type Addition } from '../../../store/add-books.ts';
 import type { Writer } from '../../../store/writer.ts';
 import { editShelvedBook } from './shelved-book.ts';
 
@@ -10,7 +10,7 @@ export async function addTypedBook(
   book: BookToShelve,
   { isStatusChosen }: { isStatusChosen: boolean },
 ): Promise<Addition> {
-  const plan = await createPlanner(writer, memberId);
+  const plan = await createAdditionPlanner(writer, memberId);
   const addition = plan(book);
   await writeAdditions(writer, memberId, [addition]);
 

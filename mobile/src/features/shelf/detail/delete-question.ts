@@ -1,7 +1,8 @@
 import { joinWithAnd, plural } from '@journal/domain/text';
 import { compact } from 'es-toolkit/array';
 import type { Question } from '../../../ports/controls.ts';
-import { formatMinutes, UNKNOWN_BOOK } from '../../../ui/format.ts';
+import { formatMinutes } from '../../../ui/format.ts';
+import { UNKNOWN_BOOK } from '../../../ui/labels.ts';
 import type { BookTotals } from '../data/book-detail.ts';
 import type { HistoryChoice } from '../data/delete-book.ts';
 

@@ -6,13 +6,14 @@ import { useStore } from '../../../journal/journal.ts';
 import { useActiveMember, useMembers } from '../../../journal/members.ts';
 import { setShelfStatus } from '../../../store/shelf.ts';
 import { ChipTrack } from '../../../ui/chip-track.tsx';
-import { Chip, Strip } from '../../../ui/chip.tsx';
+import { Chip } from '../../../ui/chip.tsx';
+import { STATUS_CHOICES } from '../../../ui/labels.ts';
 import { Column } from '../../../ui/layout.tsx';
+import { Strip } from '../../../ui/strip.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { useToast } from '../../../ui/toast/toasts.tsx';
 import { useAction } from '../../../ui/use-action.ts';
 import type { BookDetail } from '../data/book-detail.ts';
-import { STATUS_CHOICES } from '../status-choices.ts';
 
 export function StatusControl({ book }: Pick<BookDetail, 'book'>): ReactNode {
   const memberId = useActiveMember().id;

@@ -1,6 +1,7 @@
 import { plural } from '@journal/domain/text';
 import { useState } from 'react';
 import { useJournalQuery } from '../../../journal/queries.ts';
+import { useGrowingLimit } from '../../../journal/use-growing-limit.ts';
 import { listExcerpts, type ExcerptEntry } from '../../../store/excerpts.ts';
 import { listReadings, type Reading } from '../../../store/readings.ts';
 import type { BookTotals } from '../data/book-detail.ts';
@@ -22,7 +23,7 @@ export function useBookRows(
   totals: BookTotals,
 ): { rows: BookRow[]; showMore: () => void } {
   const [showsAllExcerpts, setShowsAllExcerpts] = useState(false);
-  const [limit, setLimit] = useState(FIRST_CHECK_IN_COUNT);
+  const { limit, growIfFilled } = useGrowingLimit(FIRST_CHECK_IN_COUNT);
 
   const { excerpts = [], readings = [] } =
     useJournalQuery(['book-rows', memberId, bookId, showsAllExcerpts, limit], async (db) => ({
@@ -43,9 +44,5 @@ export function useBookRows(
     for (const reading of readings) rows.push({ kind: 'reading', key: reading.checkIn.id, reading });
   }
 
-  function showMore(): void {
-    if (readings.length === limit) setLimit(limit * 2);
-  }
-
-  return { rows, showMore };
+  return { rows, showMore: () => growIfFilled(readings.length) };
 }

@@ -8,7 +8,6 @@ export type BookFormParams = {
   title?: string;
   author?: string;
   publisher?: string;
-  isbn?: string;
   coverUri?: string;
   lines?: string;
   cameraDenied?: string;

@@ -2,12 +2,12 @@ import { useRouter } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useServices } from '../../../services.ts';
 import { Notice } from '../../../ui/notice.tsx';
-import { useAction } from '../../../ui/use-action.ts';
+import { useOpenSettings } from '../../../ui/outside-links.ts';
 
 export function CameraDeniedNotice(): ReactNode {
   const { permissions } = useServices();
   const router = useRouter();
-  const openSettings = useAction(permissions.openSettings);
+  const openSettings = useOpenSettings();
   const [isGranted, setIsGranted] = useState(false);
 
   // It only watches: the user has just said no, and Android would prompt them a second time.
@@ -21,7 +21,7 @@ export function CameraDeniedNotice(): ReactNode {
     );
   }
   return (
-    <Notice tone="warning" action={{ label: 'Open Settings', onPress: openSettings.run }}>
+    <Notice tone="warning" action={{ label: 'Open Settings', onPress: openSettings }}>
       Scanning needs the camera, which is switched off for this app. Allow it in Settings, or type the book in below.
     </Notice>
   );

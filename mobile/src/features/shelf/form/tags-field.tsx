@@ -3,9 +3,10 @@ import { readTypedTags, suggestTags, withTags } from '@journal/domain/tags';
 import { without } from 'es-toolkit/array';
 import { useFormikContext, type FormikHelpers } from 'formik';
 import { memo, type ReactNode } from 'react';
-import { Chip, Strip } from '../../../ui/chip.tsx';
+import { Chip } from '../../../ui/chip.tsx';
 import { TextField } from '../../../ui/form/text-field.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
+import { Strip } from '../../../ui/strip.tsx';
 
 const MOST_SUGGESTIONS = 12;
 

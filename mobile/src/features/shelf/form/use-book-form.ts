@@ -10,14 +10,7 @@ import { useSaveBook } from './use-save-book.ts';
 type OpenedForm = { form: FormOptions<BookValues, TypedBook>; familyTags: string[] };
 
 /** Undefined while it loads, and null if the book to edit is not on the shelf. */
-export function useBookForm({
-  id,
-  title,
-  author,
-  publisher,
-  isbn,
-  coverUri,
-}: BookFormParams): OpenedForm | null | undefined {
+export function useBookForm({ id, title, author, publisher, coverUri }: BookFormParams): OpenedForm | null | undefined {
   const memberId = useActiveMember().id;
   const familyTags = useLoadedOnce((db) => listFamilyTags(db, id));
   const edited = useLoadedOnce(async (db) => (id ? findShelvedBook(db, { memberId, bookId: id }) : null));
@@ -25,6 +18,6 @@ export function useBookForm({
   if (!familyTags || edited === undefined) return undefined;
   if (id && !edited) return null;
 
-  const initialValues = bookValuesOf(edited ?? { title, author, publisher, isbn, newCoverUri: coverUri || null });
+  const initialValues = bookValuesOf(edited ?? { title, author, publisher, newCoverUri: coverUri || null });
   return { familyTags, form: { initialValues, schema: bookFormSchema(familyTags), onSubmit } };
 }

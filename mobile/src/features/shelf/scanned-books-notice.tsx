@@ -2,9 +2,9 @@ import { plural } from '@journal/domain/text';
 import { useRouter } from 'expo-router';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import type { ReactNode } from 'react';
-import { useSetting } from '../journal/queries.ts';
-import { SCANNED_BOOKS } from '../store/scanned-books.ts';
-import { ListCard, ListRow } from './list-row.tsx';
+import { useSetting } from '../../journal/queries.ts';
+import { SCANNED_BOOKS } from '../../store/scanned-books.ts';
+import { ListCard, ListRow } from '../../ui/list-row.tsx';
 
 /** The way back to books that were scanned and never added. */
 export function ScannedBooksNotice(): ReactNode {

@@ -13,10 +13,10 @@ const MOST_LINE_BREAKS = 80;
 
 const WIDE_CHARACTER = /[\u2E80-\u{10FFFF}]/u;
 
-export type ExcerptSetting = { text: string; size: number; isCentred: boolean };
+export type TypesetExcerpt = { text: string; size: number; isCentred: boolean };
 
 /** A long excerpt gets smaller type and a taller card. None of it is ever left out. */
-export function setExcerpt(text: string): ExcerptSetting {
+export function typesetExcerpt(text: string): TypesetExcerpt {
   const length = sumBy(Array.from(text), (character) => (WIDE_CHARACTER.test(character) ? 2 : 1));
   const size = SIZES.find(({ upTo }) => length <= upTo)?.size ?? SMALLEST_SIZE;
 
