@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { choose, tap } from '../../mobile/test/actions.ts';
-import { evenings } from '../../mobile/test/growth.ts';
-import { aCheckIn, dad, mia } from '../../mobile/test/journal.ts';
+import { aCheckIn, dad, evenings, mia } from '../../mobile/test/journal.ts';
 import { renderApp } from '../../mobile/test/render-app.tsx';
 import { newFamily, newPhone, openFamily, pushAs, signInAs } from './support/phones.ts';
 

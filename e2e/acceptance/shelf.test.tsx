@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { goTo, openTab, tap, type } from '../../mobile/test/actions.ts';
 import { gruffalo, mia, onShelf } from '../../mobile/test/journal.ts';
 import { renderApp } from '../../mobile/test/render-app.tsx';
+import { shownPhotos } from '../../mobile/test/shown-photos.ts';
 import { newPartner } from '../../server/test/sign-in.ts';
 import { server } from '../support/server.ts';
 import { openFamily, openPhoneOf, pushAs } from './support/phones.ts';
@@ -42,10 +43,6 @@ async function pickCover(phone) {
   return phone.photoFiles.kept.at(-1).key;
 }
 
-function shownPhotoUris() {
-  return screen.container.queryAll(({ props }) => props.recyclingKey).map(({ props }) => props.source[0].uri);
-}
-
 test('check 8: a book added in airplane mode is on a second phone after reconnecting', async () => {
   const { owner, phone: secondPhone } = await openFamily({ journal: [mia] });
   await screen.unmount();
@@ -71,7 +68,7 @@ test('a replaced cover shows at once, offline too', async () => {
 
   const key = await pickCover(phone);
 
-  await waitFor(() => expect(shownPhotoUris()).toEqual([expect.stringContaining(key)]));
+  await waitFor(() => expect(shownPhotos()).toEqual([expect.stringContaining(key)]));
 });
 
 test('a replaced cover shows on a second phone that had the old one', async () => {
@@ -80,14 +77,14 @@ test('a replaced cover shows on a second phone that had the old one', async () =
   await screen.unmount();
   const secondPhone = await openPhoneOf(await newPartner(server, owner));
   await goTo(BOOK);
-  await waitFor(() => expect(shownPhotoUris()).toHaveLength(1));
+  await waitFor(() => expect(shownPhotos()).toHaveLength(1));
 
   await switchTo(phone, BOOK);
   const key = await pickCover(phone);
   await serverHasCover(owner, key);
   await switchTo(secondPhone, BOOK);
 
-  await waitFor(() => expect(shownPhotoUris()).toEqual([expect.stringContaining(key)]));
+  await waitFor(() => expect(shownPhotos()).toEqual([expect.stringContaining(key)]));
 });
 
 test('an edit keeps what another phone changed while the form was open', async () => {

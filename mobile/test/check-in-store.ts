@@ -6,7 +6,7 @@ import type { SyncedDocument } from '@journal/domain/sync/envelope';
 import { openNew, openSaved } from '../src/features/check-in/data/open-editor.ts';
 import { saveEdit, saveSitting } from '../src/features/check-in/data/save.ts';
 import { dad, leo, mia } from './journal.ts';
-import { openTestStore } from './open-test-store.ts';
+import { openTestStore, pullPage } from './open-test-store.ts';
 
 type Change = Partial<CheckInValues> | ((values: CheckInValues) => CheckInValues);
 
@@ -14,7 +14,7 @@ type Change = Partial<CheckInValues> | ((values: CheckInValues) => CheckInValues
 export async function miasEditor(journal: SyncedDocument[]) {
   const { store, clock } = await openTestStore();
   const members = [mia, leo, dad];
-  await store.transact('server', ({ storeDocuments }) => storeDocuments([...members, ...journal], new Map()));
+  await pullPage(store, [...members, ...journal]);
 
   const schema = checkInFormSchema({ memberId: mia.id, members, nowMs: clock.nowMs });
   const changed = (values: CheckInValues, change: Change) =>

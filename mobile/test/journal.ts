@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { instantOf, MINUTE_MS, toIso, type WallTime } from '@journal/domain/days';
+import { addDays, instantOf, MINUTE_MS, toIso, type Day, type WallTime } from '@journal/domain/days';
 import {
   shelfEntryId,
   type Book,
@@ -57,6 +57,15 @@ export function aCheckIn(options: CheckInOptions = {}) {
     utcOffsetMin,
     ...fields,
   });
+}
+
+type Evenings = Omit<CheckInOptions, 'start'> & { count: number; until?: Day };
+
+/** A check-in at 19:00 on each of `count` days in a row. By default the last is yesterday. */
+export function evenings({ count, until = '2027-03-01', ...options }: Evenings) {
+  return Array.from({ length: count }, (_, index) =>
+    aCheckIn({ start: `${addDays(until, index + 1 - count)}T19:00`, ...options }),
+  );
 }
 
 export function anExcerpt(text: string, fields: Partial<FieldsOf<'excerpt'>> = {}) {

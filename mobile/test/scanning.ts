@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { openTab, tap } from './actions.ts';
 
 function line(text: string, top: number, height: number) {
@@ -16,10 +15,4 @@ export const MOON_PICNIC_COVER = [
 export async function openScan() {
   await openTab('Shelf');
   await tap('Scan');
-}
-
-/** The uris that expo-image is showing. A photo is decorative, so it has no role or name to be found by. */
-export function shownPhotos(): string[] {
-  const images = screen.container.queryAll(({ type }) => type.includes('ExpoImage'));
-  return images.map(({ props }) => props.source[0].uri);
 }

@@ -1,6 +1,5 @@
-import { syncedStore } from '../../test/growth.ts';
 import { aBook, gruffalo, leo, mia, onShelf } from '../../test/journal.ts';
-import { stored } from '../../test/open-test-store.ts';
+import { stored, syncedStore } from '../../test/open-test-store.ts';
 import { addBooks } from './add-books.ts';
 import { listShelf } from './shelf.ts';
 

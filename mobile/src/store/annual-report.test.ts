@@ -1,5 +1,5 @@
-import { evenings, syncedStore } from '../../test/growth.ts';
-import { aBook, aCheckIn, dad, gruffalo, leo, mia, onShelf } from '../../test/journal.ts';
+import { aBook, aCheckIn, dad, evenings, gruffalo, leo, mia, onShelf } from '../../test/journal.ts';
+import { syncedStore } from '../../test/open-test-store.ts';
 import { readAnnualReport } from './annual-report.ts';
 
 const matilda = aBook('Matilda');

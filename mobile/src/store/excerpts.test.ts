@@ -1,10 +1,9 @@
 import { anExcerpt, gruffalo, leo, mia, onShelf } from '../../test/journal.ts';
-import { openTestStore } from '../../test/open-test-store.ts';
+import { syncedStore } from '../../test/open-test-store.ts';
 import { listExcerpts } from './excerpts.ts';
 
 async function miasExcerpts(journal, filter = {}) {
-  const { store } = await openTestStore();
-  await store.transact('server', ({ storeDocuments }) => storeDocuments([gruffalo, ...journal], new Map()));
+  const store = await syncedStore([gruffalo, ...journal]);
   return listExcerpts(store.db, mia.id, filter);
 }
 

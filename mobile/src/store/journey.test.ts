@@ -1,5 +1,5 @@
-import { evenings, syncedStore } from '../../test/growth.ts';
-import { aCheckIn, gruffalo, leo, mia } from '../../test/journal.ts';
+import { aCheckIn, evenings, gruffalo, leo, mia } from '../../test/journal.ts';
+import { syncedStore } from '../../test/open-test-store.ts';
 import { readJourney } from './journey.ts';
 
 async function journeyOfMia(journal) {

@@ -1,5 +1,5 @@
-import { syncedStore } from '../../test/growth.ts';
 import { aCheckIn, anExcerpt, leo, mia } from '../../test/journal.ts';
+import { syncedStore } from '../../test/open-test-store.ts';
 import { readKeywords } from './keywords.ts';
 
 async function keywordsOf(journal, phone = {}) {

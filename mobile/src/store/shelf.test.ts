@@ -1,5 +1,5 @@
-import { syncedStore } from '../../test/growth.ts';
 import { aBook, aCheckIn, gruffalo, leo, mia, onShelf } from '../../test/journal.ts';
+import { syncedStore } from '../../test/open-test-store.ts';
 import { findSameBook, listShelf } from './shelf.ts';
 
 const owls = aBook('Owl Babies');

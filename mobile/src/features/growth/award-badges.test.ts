@@ -1,6 +1,5 @@
-import { evenings, pullPage, syncedStore } from '../../../test/growth.ts';
-import { aCheckIn, anExcerpt, leo, mia } from '../../../test/journal.ts';
-import { remove } from '../../../test/open-test-store.ts';
+import { aCheckIn, anExcerpt, evenings, leo, mia } from '../../../test/journal.ts';
+import { pullPage, remove, syncedStore } from '../../../test/open-test-store.ts';
 import { listEarnedBadges } from '../../store/badges.ts';
 import { awardBadges } from './award-badges.ts';
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { tap } from '../../../test/actions.ts';
-import { evenings } from '../../../test/growth.ts';
-import { aCheckIn, gruffalo, mia } from '../../../test/journal.ts';
+import { aCheckIn, evenings, gruffalo, mia } from '../../../test/journal.ts';
 import { openApp } from '../../../test/render-app.tsx';
 
 describe('Badges', () => {

@@ -1,9 +1,8 @@
 import { badgeId } from '@journal/domain/documents';
 import { LEVELS } from '@journal/domain/levels';
 import { removingReaders } from '@journal/domain/readers';
-import { evenings, pullPage, syncedStore } from '../../../test/growth.ts';
-import { aCheckIn, aDocument, anExcerpt, dad, leo, mia } from '../../../test/journal.ts';
-import { editCheckIn, openTestStore, remove } from '../../../test/open-test-store.ts';
+import { aCheckIn, aDocument, anExcerpt, dad, evenings, leo, mia } from '../../../test/journal.ts';
+import { editCheckIn, openTestStore, pullPage, remove, syncedStore } from '../../../test/open-test-store.ts';
 import { listEarnedBadges } from '../../store/badges.ts';
 import { watchGrowth } from './watch-growth.ts';
 

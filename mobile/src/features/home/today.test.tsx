@@ -1,8 +1,7 @@
 import { MINUTE_MS } from '@journal/domain/days';
 import { act, screen } from '@testing-library/react-native';
 import { comeBack } from '../../../test/actions.ts';
-import { evenings } from '../../../test/growth.ts';
-import { aCheckIn, mia } from '../../../test/journal.ts';
+import { aCheckIn, evenings, mia } from '../../../test/journal.ts';
 import { openApp } from '../../../test/render-app.tsx';
 import { testServices } from '../../../test/stand-ins/test-services.tsx';
 

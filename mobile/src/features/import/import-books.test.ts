@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readBookList } from '@journal/domain/book-list/read-book-list';
-import { syncedStore } from '../../../test/growth.ts';
 import { aBook, gruffalo, leo, mia, onShelf } from '../../../test/journal.ts';
-import { openTestStore } from '../../../test/open-test-store.ts';
+import { openTestStore, syncedStore } from '../../../test/open-test-store.ts';
 import { countUnsent } from '../../store/outbox.ts';
 import { listShelf } from '../../store/shelf.ts';
 import { importBooks, previewImport } from './import-books.ts';

@@ -1,14 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { goTo, isSwitchedOn, openTab, tap, toggle } from '../../../test/actions.ts';
 import { mia } from '../../../test/journal.ts';
+import { turnParentLockOn } from '../../../test/parent-lock.ts';
 import { openApp } from '../../../test/render-app.tsx';
-import { IS_PARENT_LOCK_ON } from '../../journal/parent-lock.ts';
 
 function openLockedApp() {
-  return openApp({
-    journal: [mia],
-    prepare: (store) => store.write(({ saveSetting }) => saveSetting(IS_PARENT_LOCK_ON, true)),
-  });
+  return openApp({ journal: [mia], prepare: turnParentLockOn });
 }
 
 async function openMe() {

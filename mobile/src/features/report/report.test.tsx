@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { comeBack, goTo } from '../../../test/actions.ts';
-import { evenings } from '../../../test/growth.ts';
-import { aCheckIn, dad, gruffalo, mia, onShelf } from '../../../test/journal.ts';
+import { aCheckIn, dad, evenings, gruffalo, mia, onShelf } from '../../../test/journal.ts';
 import { openApp } from '../../../test/render-app.tsx';
 
 async function openReport(year, journal) {

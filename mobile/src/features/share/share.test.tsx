@@ -2,8 +2,8 @@ import { badgeId } from '@journal/domain/documents';
 import { screen, waitFor } from '@testing-library/react-native';
 import { choose, goTo, tap, toggle } from '../../../test/actions.ts';
 import { aCheckIn, aDocument, anExcerpt, gruffalo, mia, onShelf } from '../../../test/journal.ts';
+import { turnParentLockOn } from '../../../test/parent-lock.ts';
 import { openApp } from '../../../test/render-app.tsx';
-import { IS_PARENT_LOCK_ON } from '../../journal/parent-lock.ts';
 
 const excerpt = anExcerpt('The moon kept her promise.', { bookId: gruffalo.id, note: 'Mia laughed' });
 const journal = [
@@ -103,10 +103,7 @@ test('a removed photo is no longer offered', async () => {
 });
 
 test('sharing is behind the parent lock', async () => {
-  const phone = await openApp({
-    journal,
-    prepare: (store) => store.write(({ saveSetting }) => saveSetting(IS_PARENT_LOCK_ON, true)),
-  });
+  const phone = await openApp({ journal, prepare: turnParentLockOn });
   phone.parentLock.willAnswer('refused');
 
   await goTo({ pathname: '/share', params: { source: 'level' } });

@@ -3,8 +3,8 @@ import { dayOnPageBefore } from '@journal/domain/stats/pages';
 import { reportYears } from '@journal/domain/stats/years';
 import { sumBy } from 'es-toolkit/math';
 import * as fc from 'fast-check';
-import { syncedStore } from '../../../test/growth.ts';
 import { aCheckIn, dad, gruffalo, leo, mia, onShelf } from '../../../test/journal.ts';
+import { syncedStore } from '../../../test/open-test-store.ts';
 import { readAnnualReport } from '../../store/annual-report.ts';
 import { firstReadingDay, readOverview } from './overview.ts';
 

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { choose, goTo, tap } from '../../../../test/actions.ts';
 import { findButton, openMiasHome } from '../../../../test/check-in-screens.ts';
 import { aCheckIn, dad, gruffalo, mia } from '../../../../test/journal.ts';
+import { turnParentLockOn } from '../../../../test/parent-lock.ts';
 import { openApp } from '../../../../test/render-app.tsx';
-import { IS_PARENT_LOCK_ON } from '../../../journal/parent-lock.ts';
 
 async function openCheckIn(fields = {}) {
   const phone = await openMiasHome(aCheckIn({ book: gruffalo, ...fields }));
@@ -61,8 +61,7 @@ test('Undo brings a deleted check-in back', async () => {
 });
 
 test('a child who fails the parent lock is not asked whether to delete', async () => {
-  const prepare = (store) => store.write(({ saveSetting }) => saveSetting(IS_PARENT_LOCK_ON, true));
-  const phone = await openApp({ journal: [mia, aCheckIn()], prepare });
+  const phone = await openApp({ journal: [mia, aCheckIn()], prepare: turnParentLockOn });
   phone.parentLock.willAnswer('refused');
   await tap(/^Unknown book/);
 

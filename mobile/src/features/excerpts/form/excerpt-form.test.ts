@@ -1,12 +1,11 @@
 import { anExcerpt } from '../../../../test/journal.ts';
-import { openTestStore, remove, stored } from '../../../../test/open-test-store.ts';
+import { remove, stored, syncedStore } from '../../../../test/open-test-store.ts';
 import { editExcerpt, excerptFormSchema, readExcerptValues } from './excerpt-form.ts';
 
 const excerpt = anExcerpt('Goodnight stars', { page: 12 });
 
 async function openForm() {
-  const { store } = await openTestStore();
-  await store.transact('server', ({ storeDocuments }) => storeDocuments([excerpt], new Map()));
+  const store = await syncedStore([excerpt]);
   const opened = await readExcerptValues(store.db, excerpt.id);
 
   const save = (typed) =>

@@ -3,7 +3,7 @@ import { choose, openTab, tap, type } from '../../../../test/actions.ts';
 import { draftHolds } from '../../../../test/check-in-screens.ts';
 import { mia } from '../../../../test/journal.ts';
 import { openApp, restartApp } from '../../../../test/render-app.tsx';
-import { shownPhotos } from '../../../../test/scanning.ts';
+import { shownPhotos } from '../../../../test/shown-photos.ts';
 
 const LINES = ['The Owl and the Pussycat went to sea in a beau-', 'tiful pea-green boat. They took some honey.'];
 const PAGE = 'The Owl and the Pussycat went to sea in a beautiful pea-green boat. They took some honey.';

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { aBook, leo, mia, onShelf } from '../../../../test/journal.ts';
-import { openTestStore } from '../../../../test/open-test-store.ts';
+import { syncedStore } from '../../../../test/open-test-store.ts';
 import { SCANNED_BOOKS } from '../../../store/scanned-books.ts';
 import { readSetting } from '../../../store/settings.ts';
 import { listShelf } from '../../../store/shelf.ts';
@@ -9,8 +9,7 @@ import { changeScanned, listIsbn, MOST_SCANNED_BOOKS, shelveScanned } from './sc
 const snowyDay = aBook('The Snowy Day', { isbn: '9780140501827' });
 
 async function openList(...journal) {
-  const { store } = await openTestStore();
-  await store.transact('server', ({ storeDocuments }) => storeDocuments(journal, new Map()));
+  const store = await syncedStore(journal);
 
   return {
     scan: (isbn) => store.write((writer) => listIsbn(writer, isbn)),

@@ -1,5 +1,5 @@
-import { evenings, syncedStore } from '../../../../test/growth.ts';
-import { aCheckIn, aMember, dad, gruffalo, leo, mia, onShelf } from '../../../../test/journal.ts';
+import { aCheckIn, aMember, dad, evenings, gruffalo, leo, mia, onShelf } from '../../../../test/journal.ts';
+import { syncedStore } from '../../../../test/open-test-store.ts';
 import { readBookDetail } from './book-detail.ts';
 
 const book = gruffalo;

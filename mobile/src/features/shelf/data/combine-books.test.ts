@@ -1,6 +1,5 @@
-import { syncedStore } from '../../../../test/growth.ts';
 import { aBook, aCheckIn, anExcerpt, aPlan, gruffalo, leo, mia, onShelf } from '../../../../test/journal.ts';
-import { stored } from '../../../../test/open-test-store.ts';
+import { stored, syncedStore } from '../../../../test/open-test-store.ts';
 import { listShelf } from '../../../store/shelf.ts';
 import { combineBooks } from './combine-books.ts';
 

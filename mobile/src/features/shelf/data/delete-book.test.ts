@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readerIdsOf } from '@journal/domain/readers';
-import { syncedStore } from '../../../../test/growth.ts';
 import { aBook, aCheckIn, anExcerpt, aPlan, gruffalo, leo, mia, onShelf } from '../../../../test/journal.ts';
-import { stored } from '../../../../test/open-test-store.ts';
+import { stored, syncedStore } from '../../../../test/open-test-store.ts';
 import { addBooks } from '../../../store/add-books.ts';
 import { listReadings } from '../../../store/readings.ts';
 import { deleteBook } from './delete-book.ts';

@@ -1,5 +1,5 @@
-import { syncedStore } from '../../../../test/growth.ts';
 import { aBook, leo, onShelf } from '../../../../test/journal.ts';
+import { syncedStore } from '../../../../test/open-test-store.ts';
 import { listFamilyTags } from './family-tags.ts';
 
 test('the most used tag comes first, in its most used spelling', async () => {

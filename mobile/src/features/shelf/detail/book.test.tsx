@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { choose, goTo, openTab, tap } from '../../../../test/actions.ts';
-import { evenings } from '../../../../test/growth.ts';
-import { aBook, aCheckIn, anExcerpt, gruffalo, leo, mia, onShelf } from '../../../../test/journal.ts';
+import { aBook, aCheckIn, anExcerpt, evenings, gruffalo, leo, mia, onShelf } from '../../../../test/journal.ts';
+import { turnParentLockOn } from '../../../../test/parent-lock.ts';
 import { openApp } from '../../../../test/render-app.tsx';
-import { IS_PARENT_LOCK_ON } from '../../../journal/parent-lock.ts';
 
 const book = gruffalo;
 
@@ -106,8 +105,7 @@ describe('deleting', () => {
   });
 
   test('the parent lock comes first', async () => {
-    const prepare = (store) => store.write(({ saveSetting }) => saveSetting(IS_PARENT_LOCK_ON, true));
-    const phone = await openBook([], { prepare });
+    const phone = await openBook([], { prepare: turnParentLockOn });
     phone.parentLock.willAnswer('refused');
 
     await tap('Delete');

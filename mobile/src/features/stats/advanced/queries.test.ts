@@ -1,5 +1,5 @@
-import { evenings, syncedStore } from '../../../../test/growth.ts';
-import { aCheckIn, dad, leo, mia } from '../../../../test/journal.ts';
+import { aCheckIn, dad, evenings, leo, mia } from '../../../../test/journal.ts';
+import { syncedStore } from '../../../../test/open-test-store.ts';
 import { compareMembers, minutesByHour, readModesByMonth, readStreakHistory } from './queries.ts';
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
