@@ -6,7 +6,7 @@ import { renderApp } from '../../mobile/test/render-app.tsx';
 import { shownPhotos } from '../../mobile/test/shown-photos.ts';
 import { newPartner } from '../../server/test/sign-in.ts';
 import { server } from '../support/server.ts';
-import { openFamily, openPhoneOf, pushAs } from './support/phones.ts';
+import { deleteElsewhere, openFamily, openPhoneOf, pushAs } from './support/phones.ts';
 
 const entry = onShelf(mia, gruffalo);
 const BOOK = { pathname: '/book', params: { id: gruffalo.id } };
@@ -105,4 +105,15 @@ test('a book that another phone takes off the shelf while it is open says so', a
   await pushAs(owner, [deleteDocument(entry, entry.stamp + 1)]);
 
   expect(await screen.findByText('This book is not on Mia’s shelf')).toBeOnTheScreen();
+});
+
+test('an edit of a book that another phone has combined away says so on Save', async () => {
+  const { owner, phone } = await openGruffalo();
+  await tap('Edit');
+  await type('Total pages', '24');
+  await deleteElsewhere(owner, phone, gruffalo);
+
+  await tap('Save');
+
+  expect(await screen.findByText(/^This book was combined with its other copy/)).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { PRODUCT_IDS } from '@journal/domain/api/purchases';
+import { deleteDocument } from '@journal/domain/sync/changes';
 import type { SyncedDocument } from '@journal/domain/sync/envelope';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { databaseFileOf } from '../../../mobile/src/store/store.ts';
 import { tap, type } from '../../../mobile/test/actions.ts';
 import { renderApp, setUpPhone, type PhoneOptions } from '../../../mobile/test/render-app.tsx';
 import { testServices, type TestServices } from '../../../mobile/test/stand-ins/test-services.tsx';
@@ -29,6 +31,15 @@ export async function newFamily({ journal = [], premium }: PhoneOptions = {}): P
 export async function pushAs(parent: Parent, documents: SyncedDocument[]): Promise<void> {
   const { verdicts } = await parent.push(documents.map((document) => ({ ...document, familyId: parent.family.id })));
   for (const verdict of verdicts) if (verdict.status === 'refused') throw new Error(verdict.reason);
+}
+
+/** Deletes a document as if on another phone, and waits until `phone` has heard of it. */
+export async function deleteElsewhere(parent: Parent, phone: TestServices, document: SyncedDocument): Promise<void> {
+  await pushAs(parent, [deleteDocument(document, Date.now())]);
+
+  const disk = await phone.databases.open(databaseFileOf(parent.family.id));
+  const query = `select id from documents where id = ? and body ->> 'deleted'`;
+  await waitFor(async () => expect(await disk.query(query, [document.id])).toHaveLength(1));
 }
 
 /** Launches the app on this parent's phone, signed in and up to date. */

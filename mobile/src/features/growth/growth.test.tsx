@@ -36,6 +36,12 @@ describe('Badges', () => {
     expect(screen.getByText('62 of 100')).toBeOnTheScreen();
   });
 
+  test('an unearned badge says what to do, not that it was done', async () => {
+    await openBadges([]);
+
+    expect(screen.getByText('Save 20 excerpts')).toBeOnTheScreen();
+  });
+
   test('time counts in whole hours, so a minute short is not "10 of 10"', async () => {
     await openBadges([aCheckIn({ minutes: 599 })]);
 

@@ -9,11 +9,11 @@ import type { UnearnedBadge } from './badge-collection.ts';
 
 export function UnearnedBadgeRow({ badge }: { badge: UnearnedBadge }): ReactNode {
   const { code, count, target } = badge;
-  const { name, sentence, kind, rank } = BADGE_WORDS[code];
+  const { name, sentence, goal = sentence, kind, rank } = BADGE_WORDS[code];
   const soFar = kind === 'time' ? `${Math.floor(count / 60)} of ${target / 60}` : `${count} of ${target}`;
 
   return (
-    <Row accessible stacks aria-label={`${name}, ${sentence}, ${soFar} so far`} gap="md">
+    <Row accessible stacks aria-label={`${name}, ${goal}, ${soFar} so far`} gap="md">
       <BadgeArt kind={kind} rank={rank} earned={false} size={72} />
       <Column grow gap="xs">
         <Column>
@@ -22,7 +22,7 @@ export function UnearnedBadgeRow({ badge }: { badge: UnearnedBadge }): ReactNode
             <Text variant="label">{soFar}</Text>
           </Spread>
           <Text variant="caption" tone="muted">
-            {sentence}
+            {goal}
           </Text>
         </Column>
         <Column aria-hidden>

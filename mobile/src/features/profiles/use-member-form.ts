@@ -12,6 +12,7 @@ import { useStore } from '../../journal/journal.ts';
 import { useMembers } from '../../journal/members.ts';
 import { useToday } from '../../journal/today.ts';
 import { useServices } from '../../services.ts';
+import { findDocument } from '../../store/documents.ts';
 import { AVATARS } from '../../ui/art/avatars.ts';
 import type { FormOptions } from '../../ui/form/use-form.ts';
 
@@ -40,12 +41,17 @@ export function useMemberForm(): { member: Member | undefined; form: FormOptions
     );
   }
 
+  async function edit(memberId: string, fields: MemberFields, openedWith: MemberValues): Promise<void> {
+    await store.write(async (writer) => {
+      if (!(await findDocument(writer.db, 'member', memberId))) {
+        throw new UserError('This member was deleted on another phone, so they cannot be changed.');
+      }
+      await writer.edit('member', [memberId], changedFields(schema.parse(openedWith), fields));
+    });
+  }
+
   async function onSubmit(fields: MemberFields, openedWith: MemberValues): Promise<void> {
-    if (member) {
-      await store.write(({ edit }) => edit('member', [member.id], changedFields(schema.parse(openedWith), fields)));
-    } else {
-      await add(fields);
-    }
+    await (member ? edit(member.id, fields, openedWith) : add(fields));
 
     haptics.saved();
     router.back();

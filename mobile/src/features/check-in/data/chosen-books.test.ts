@@ -23,3 +23,9 @@ test('a title that two authors share is taken for neither', async () => {
   const namesakes = [aBook('Home', { author: 'Carson Ellis' }), aBook('Home', { author: 'Jeannie Baker' })];
   expect(await shelfAfterTyping('Home', namesakes)).toMatchObject([{ author: null }]);
 });
+
+test('among namesakes, the one with no author is taken with all that is known of it', async () => {
+  const { store } = await miasEditor([aBook('Home', { author: 'Carson Ellis' }), aBook('Home', { totalPages: 32 })]);
+
+  expect(await store.write((writer) => addTitle(writer, mia.id, 'home'))).toMatchObject({ totalPages: 32 });
+});

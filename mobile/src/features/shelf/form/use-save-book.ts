@@ -6,6 +6,7 @@ import { UserError } from '../../../journal/failure.ts';
 import { useJournal } from '../../../journal/journal.ts';
 import { useActiveMember } from '../../../journal/members.ts';
 import { useServices } from '../../../services.ts';
+import { findDocument } from '../../../store/documents.ts';
 import { findSameBook } from '../../../store/shelf.ts';
 import { useToast } from '../../../ui/toast/toasts.tsx';
 import { addTypedBook } from '../data/add-typed-book.ts';
@@ -42,6 +43,10 @@ export function useSaveBook(edited: ShelvedBook | null): (typed: TypedBook, open
   }
 
   async function edit(opened: ShelvedBook, book: BookToShelve): Promise<void> {
+    if (!(await findDocument(store.db, 'book', opened.id))) {
+      throw new UserError('This book was combined with its other copy on another phone. Edit that one instead.');
+    }
+
     const twin = await findSameBook(store.db, book, opened.id);
     if (twin && !(await confirmCombining(twin))) {
       throw new UserError(
