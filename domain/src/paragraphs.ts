@@ -1,4 +1,4 @@
-import { median } from 'es-toolkit';
+import { median } from 'es-toolkit/math';
 
 export type Frame = { left: number; top: number; width: number; height: number };
 export type RecognisedLine = { text: string; frame?: Frame };

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object';
 import { searchKey } from '../search-key.ts';
 import { HEADINGS, OWN_EXPORT_HEADINGS, type ColumnKind } from './tables.ts';
 

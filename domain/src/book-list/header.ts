@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array';
 import { findColumns, type Columns } from './columns.ts';
 import { parseRows, type Row } from './rows.ts';
 

@@ -1,5 +1,5 @@
 import { ensureString } from 'ensure-string';
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array';
 import type { ShelfStatus } from '../documents.ts';
 import { LIMITS } from '../limits.ts';
 import { indexBooks } from '../same-book.ts';

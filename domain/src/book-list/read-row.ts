@@ -1,4 +1,4 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit/array';
 import type { ShelfStatus } from '../documents.ts';
 import { LIMITS } from '../limits.ts';
 import { plural } from '../text.ts';

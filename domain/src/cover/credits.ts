@@ -1,4 +1,4 @@
-import { chunk, minBy } from 'es-toolkit';
+import { chunk, minBy } from 'es-toolkit/array';
 import { gapBetween, type CoverLine } from './lines.ts';
 import { isNameWord, namesAt, namesIn } from './names.ts';
 import { isMinorWord, isSquareScript, toTitleCase } from './words.ts';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math';
 import { joinLines, type Frame, type RecognisedLine } from '../paragraphs.ts';
 import { cleanText } from '../text.ts';
 import { countLetters, isSquareScript } from './words.ts';

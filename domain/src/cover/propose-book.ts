@@ -1,4 +1,4 @@
-import { difference, uniq, uniqBy } from 'es-toolkit';
+import { difference, uniq, uniqBy } from 'es-toolkit/array';
 import { LIMITS } from '../limits.ts';
 import { searchKey } from '../search-key.ts';
 import { findBlurbs } from './blurbs.ts';

@@ -1,4 +1,5 @@
-import { difference, maxBy, sumBy } from 'es-toolkit';
+import { difference, maxBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { gapBetween, largestTypeSize, textOf, type CoverLine } from './lines.ts';
 import { namesIn } from './names.ts';
 import { countLetters, isInCapitals, isMinorWord, isSquareScript } from './words.ts';

@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string';
 
 /** Words that a title leaves in lower case, and that covers set smaller than the rest of it. */
 const MINOR_WORDS = new Set('a an and as at but by for from in of on or the to vs with &'.split(' '));

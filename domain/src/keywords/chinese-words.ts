@@ -1,5 +1,5 @@
 import { Parser, zhHansModel, zhHantModel } from './budoux.cjs';
-import { compact, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit/array';
 
 // Pronouns, particles and adverbs that are hardly ever part of a longer word.
 const GRAMMAR = /[的了很最又也再都她他它我你们們这這那是吗嗎呢吧啊]/;

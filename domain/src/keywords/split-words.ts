@@ -1,5 +1,5 @@
 import { jaWordModel, Parser, thModel } from './budoux.cjs';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array';
 import { chineseWords } from './chinese-words.ts';
 
 const CHINESE_OR_JAPANESE = /[\u3400-\u9FFF\u3041-\u30FAー々]+/g;

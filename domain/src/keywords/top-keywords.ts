@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array';
 import { searchKey } from '../search-key.ts';
 import { splitWords } from './split-words.ts';
 import { stopWordsFor } from './stop-words.ts';

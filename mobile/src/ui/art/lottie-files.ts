@@ -4,14 +4,10 @@ import checkIns1Dark from '../../../assets/lottie/check-ins-1-dark.json';
 import checkIns1Light from '../../../assets/lottie/check-ins-1-light.json';
 import checkIns2Dark from '../../../assets/lottie/check-ins-2-dark.json';
 import checkIns2Light from '../../../assets/lottie/check-ins-2-light.json';
-import checkIns3Dark from '../../../assets/lottie/check-ins-3-dark.json';
-import checkIns3Light from '../../../assets/lottie/check-ins-3-light.json';
 import excerpts1Dark from '../../../assets/lottie/excerpts-1-dark.json';
 import excerpts1Light from '../../../assets/lottie/excerpts-1-light.json';
 import excerpts2Dark from '../../../assets/lottie/excerpts-2-dark.json';
 import excerpts2Light from '../../../assets/lottie/excerpts-2-light.json';
-import excerpts3Dark from '../../../assets/lottie/excerpts-3-dark.json';
-import excerpts3Light from '../../../assets/lottie/excerpts-3-light.json';
 import forestDark from '../../../assets/lottie/forest-dark.json';
 import forestLight from '../../../assets/lottie/forest-light.json';
 import saplingDark from '../../../assets/lottie/sapling-dark.json';
@@ -30,8 +26,6 @@ import time1Dark from '../../../assets/lottie/time-1-dark.json';
 import time1Light from '../../../assets/lottie/time-1-light.json';
 import time2Dark from '../../../assets/lottie/time-2-dark.json';
 import time2Light from '../../../assets/lottie/time-2-light.json';
-import time3Dark from '../../../assets/lottie/time-3-dark.json';
-import time3Light from '../../../assets/lottie/time-3-light.json';
 import treeDark from '../../../assets/lottie/tree-dark.json';
 import treeLight from '../../../assets/lottie/tree-light.json';
 import type { Scheme } from './art-colors.ts';
@@ -48,7 +42,8 @@ export const LEVEL_LOTTIES: Record<LevelName, LottieFiles> = {
   Forest: { light: forestLight, dark: forestDark },
 };
 
-export const BADGE_LOTTIES: Record<BadgeKind, Record<BadgeRank, LottieFiles>> = {
+/** Only for the ranks that a badge has. */
+export const BADGE_LOTTIES: Record<BadgeKind, Partial<Record<BadgeRank, LottieFiles>>> = {
   streak: {
     1: { light: streak1Light, dark: streak1Dark },
     2: { light: streak2Light, dark: streak2Dark },
@@ -57,16 +52,13 @@ export const BADGE_LOTTIES: Record<BadgeKind, Record<BadgeRank, LottieFiles>> = 
   time: {
     1: { light: time1Light, dark: time1Dark },
     2: { light: time2Light, dark: time2Dark },
-    3: { light: time3Light, dark: time3Dark },
   },
   excerpts: {
     1: { light: excerpts1Light, dark: excerpts1Dark },
     2: { light: excerpts2Light, dark: excerpts2Dark },
-    3: { light: excerpts3Light, dark: excerpts3Dark },
   },
   'check-ins': {
     1: { light: checkIns1Light, dark: checkIns1Dark },
     2: { light: checkIns2Light, dark: checkIns2Dark },
-    3: { light: checkIns3Light, dark: checkIns3Dark },
   },
 };
