@@ -2,10 +2,10 @@ import { icons } from '@iconify-json/fluent-emoji-flat';
 import { mapValues } from 'es-toolkit';
 import type { AvatarKey } from '../../mobile/src/ui/art/avatars.ts';
 
-interface AnimalPath {
+type AnimalPath = {
   fill: string;
   d: string;
-}
+};
 
 const EMOJI_NAMES: Record<AvatarKey, string> = {
   fox: 'fox',

@@ -5,10 +5,10 @@ import { BADGE_WORDS } from '../../mobile/src/ui/badge-words.ts';
 import { animalPaths } from './animals.ts';
 import { toLottie } from './to-lottie.ts';
 
-interface JsonAsset {
+type JsonAsset = {
   file: string;
   content: object;
-}
+};
 
 export const ASSETS_FOLDER = new URL('../../mobile/assets/', import.meta.url);
 

@@ -4,12 +4,12 @@ import svgpath from 'svgpath';
 type Point = [x: number, y: number];
 
 /** Lottie's Bézier path: whether it is closed, its vertices, and each one's in and out handles relative to it. */
-export interface Curve {
+export type Curve = {
   c: boolean;
   v: Point[];
   i: Point[];
   o: Point[];
-}
+};
 
 /** One curve for each subpath of an SVG path, with an SVG transform applied. */
 export function lottieCurves(path: string, transform: string): Curve[] {

@@ -26,11 +26,11 @@ const ROUND = 2;
 const NON_ZERO = 1;
 
 /** Placements are worked into the paths, so that only the groups that move remain. */
-interface Context {
+type Context = {
   scheme: Scheme;
   transform: string;
   scale: number;
-}
+};
 
 export function toLottie({ width, height, parts }: Drawing, scheme: Scheme): AnimationObject {
   const lastFrame = frameAt(DURATION_MS);

@@ -10,15 +10,15 @@ import { RecordingMailer } from '../../server/test/recording-mailer.ts';
 import { TEST_SETTINGS } from '../../server/test/test-server.ts';
 import { startServerProcess, type ServerProcess } from './server-process.ts';
 
-export interface DeployedServer extends ServerProcess {
+export type DeployedServer = ServerProcess & {
   mailer: RecordingMailer;
-}
+};
 
-export interface Deployment {
+export type Deployment = {
   database: TestDatabase;
   startServer: (settings?: NodeJS.ProcessEnv) => Promise<DeployedServer>;
   remove: () => Promise<void>;
-}
+};
 
 /** A database, a file store and a mail server, which any number of server processes share. */
 export async function createDeployment(): Promise<Deployment> {

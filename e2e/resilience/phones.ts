@@ -7,11 +7,11 @@ import type { Parent } from '../../server/test/sign-in.ts';
 
 const RETRY_MS = 50;
 
-export interface BusyPhone {
+export type BusyPhone = {
   /** The id of each document that went through, and when it did by `performance.now()`. */
   doneAtMs: Map<string, number>;
   errors: unknown[];
-}
+};
 
 export function newCheckIn(parent: Parent): SyncedDocument {
   return aDocument(parent, 'checkin', checkInFields());

@@ -9,13 +9,13 @@ const MAIN = join(import.meta.dirname, '../../server/src/main.ts');
 // The sizes that `npm start` gives. Its .env is left out, since that may name real services.
 const HEAP_FLAGS = project.scripts.start.split(' ').filter((word) => word.startsWith('--max-'));
 
-export interface ServerProcess {
+export type ServerProcess = {
   url: string;
   pid: number | undefined;
   logLines: string[];
   /** Gives the exit code, or null if the signal ended it. */
   stop: (signal: NodeJS.Signals) => Promise<number | null>;
-}
+};
 
 /** Runs the production entry point, and resolves once it listens. */
 export async function startServerProcess(settings: NodeJS.ProcessEnv): Promise<ServerProcess> {

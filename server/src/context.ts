@@ -11,14 +11,14 @@ import { News } from './sync/news.ts';
 const JOB_STOP_TIMEOUT_MS = 3_000;
 
 /** What routes and jobs work with: the services that were handed in, and what the server opens itself. */
-export interface Context extends Services {
+export type Context = Services & {
   config: Config;
   log: FastifyBaseLogger;
   db: Db;
   jobs: PgBoss;
   news: News;
   rateLimits: RateLimits;
-}
+};
 
 export function createContext(config: Config, services: Services, log: FastifyBaseLogger): Context {
   const pool = createPool(config, log);

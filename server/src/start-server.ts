@@ -4,12 +4,12 @@ import type { Context } from './context.ts';
 import type { App } from './http/app.ts';
 import type { Services } from './services.ts';
 
-export interface RunningServer {
+export type RunningServer = {
   url: string;
   context: Context;
   /** Answers waiting pulls, lets other requests and jobs finish, and lets go of the database. */
   close: () => Promise<void>;
-}
+};
 
 export async function startServer(config: Config, services: Services): Promise<RunningServer> {
   return listen(await buildApp(config, services));

@@ -1,13 +1,13 @@
 import { errorReplySchema } from '@journal/domain/api/errors';
 
-export interface Reply {
+export type Reply = {
   status: number;
   headers: Headers;
   bytes: Buffer;
   /** Parsed, if it is JSON. */
   body: unknown;
   error: { code: string; message: string } | undefined;
-}
+};
 
 /** Sends a Buffer as a JPEG, a string as JSON that is already written, and anything else as JSON. */
 export type Send = (method: string, path: string, body?: unknown) => Promise<Reply>;

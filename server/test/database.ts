@@ -5,7 +5,7 @@ import pg from 'pg';
 /** Only used to create and drop other databases, so its role needs CREATEDB. */
 const ADMIN_URL = process.env.DATABASE_URL ?? `postgres://${userInfo().username}@127.0.0.1:5432/postgres`;
 
-export interface TestDatabase {
+export type TestDatabase = {
   name: string;
   url: string;
   /** Ends every connection to it, as a restart of PostgreSQL would. */
@@ -13,7 +13,7 @@ export interface TestDatabase {
   /** While false, no new connection gets in. */
   allowConnections: (isAllowed: boolean) => Promise<void>;
   drop: () => Promise<void>;
-}
+};
 
 /** An empty database, or a copy of one to which nothing is connected. */
 export async function createTestDatabase(original?: TestDatabase): Promise<TestDatabase> {

@@ -10,22 +10,22 @@ import {
 } from '@journal/domain/api/sync';
 import { bearer, bodyOf, clientOf, type Send } from './client.ts';
 
-interface Server {
+type Server = {
   url: string;
   mailer: { codeFor(email: string): string | Promise<string> };
-}
+};
 
-export interface SignedIn extends SignInReply {
+export type SignedIn = SignInReply & {
   send: Send;
-}
+};
 
-export interface Parent extends SignedIn {
+export type Parent = SignedIn & {
   family: Family;
   /** Like `send`, with paths under the family's own: "/adults". */
   sendToFamily: Send;
   push: (documents: unknown[], seenCommits?: string[]) => Promise<PushReply>;
   pull: (request?: Partial<PullRequest>) => Promise<PullReply>;
-}
+};
 
 export function newEmail(): string {
   return `${randomUUID()}@example.com`;

@@ -20,19 +20,19 @@ export const TEST_SETTINGS = {
   ACCOUNT_DELETION_URL: 'https://example.com/delete-account',
 };
 
-export interface TestServer extends RunningServer {
+export type TestServer = RunningServer & {
   database: TestDatabase;
   mailer: RecordingMailer;
   clock: TestClock;
   logLines: string[];
-}
+};
 
-export interface TestServerOptions {
+export type TestServerOptions = {
   /** A database to share or to restart on. It outlives the server. Without one, the server has its own. */
   database?: TestDatabase;
   settings?: Record<string, string>;
   services?: Partial<Services>;
-}
+};
 
 /** The real server on a free port of loopback. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {

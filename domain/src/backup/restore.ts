@@ -5,17 +5,17 @@ import { fieldsOf, type SyncedDocument } from '../sync/envelope.ts';
 import { ownerIdsOf } from './owners.ts';
 
 /** The family's journal before the restore. */
-export interface Today {
+export type Today = {
   /** By id. It need hold only the documents that are being restored. */
   documents: ReadonlyMap<string, SyncedDocument>;
   deletedMemberIds: ReadonlySet<string>;
-}
+};
 
-export interface RestorePlan {
+export type RestorePlan = {
   writes: SyncedDocument[];
   /** What the user sees come back. Deleting a member only hides what is theirs, so that returns without a write. */
   returning: SyncedDocument[];
-}
+};
 
 /**
  * A restore only adds: what is missing or deleted comes back, and so does a reader removed from a check-in. Whatever

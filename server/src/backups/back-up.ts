@@ -16,11 +16,11 @@ import { photoKeysInJournal } from '../journal/read-journal.ts';
  */
 const KEPT_FOR_MS = 30 * DAY_MS;
 
-interface Snapshot {
+type Snapshot = {
   gzippedJson: Buffer;
   seq: number;
   photoKeys: string[];
-}
+};
 
 export async function backUpIfChanged({ clock, db, files }: Context, familyId: string): Promise<void> {
   if ((await highestSeq(db, 'documents', familyId)) <= (await highestSeq(db, 'backups', familyId))) return;

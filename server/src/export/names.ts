@@ -7,12 +7,12 @@ import { typeInBatches } from '../journal/read-journal.ts';
 import { findDocuments } from '../sync/find-documents.ts';
 
 /** What the app shows for the ids in a document. */
-export interface Names {
+export type Names = {
   /** Deleted members are left out. */
   readers: string;
   /** The book, if one of them has it on their shelf. */
   book: Book | undefined;
-}
+};
 
 export async function* namedInBatches<T extends 'shelfEntry' | 'checkin' | 'excerpt'>(
   db: Db,

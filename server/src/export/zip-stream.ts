@@ -1,12 +1,12 @@
 import { PassThrough, Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 
-export interface ZipEntry {
+export type ZipEntry = {
   name: string;
   compress: boolean;
   /** Called when the entry's turn comes, so only one is open at a time. */
   open: () => AsyncIterable<string | Uint8Array>;
-}
+};
 
 /** Reads its entries only as fast as it is read. If one fails, so does the stream: a zip is never silently short. */
 export function zipStream(entries: ZipEntry[]): Readable {

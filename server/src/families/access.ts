@@ -8,10 +8,10 @@ import type { App } from '../http/app.ts';
 import { findFamilyOf, lockFamily, type FamilyRow } from './family.ts';
 
 /** A signed-in adult, and the family that they are in. */
-export interface Caller {
+export type Caller = {
   accountId: string;
   familyId: string;
-}
+};
 
 const paramsSchema = z.object({ familyId: z.uuid().toLowerCase() });
 

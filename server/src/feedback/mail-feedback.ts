@@ -8,9 +8,9 @@ import { QUEUES } from '../jobs/queue.ts';
 import { findDocuments } from '../sync/find-documents.ts';
 
 /** Ids only, so that the queue holds nothing that erasing the family would miss. */
-export interface FeedbackJob extends Caller {
+export type FeedbackJob = Caller & {
   documentId: string;
-}
+};
 
 export async function countFeedback(db: Db, familyId: string): Promise<number> {
   const { count } = await db

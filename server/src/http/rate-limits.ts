@@ -7,11 +7,11 @@ import type { Config } from '../config.ts';
 import { ApiError } from './api-error.ts';
 
 /** Each key has this many tries, in a period that starts with its first. */
-export interface RateLimit {
+export type RateLimit = {
   name: string;
   tries: number;
   periodMs: number;
-}
+};
 
 /** Counts in PostgreSQL, so every server process sees the same count. Use it outside transactions: it needs the pool. */
 export class RateLimits {

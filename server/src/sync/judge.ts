@@ -19,12 +19,12 @@ const identifiedSchema = envelopeSchema.pick({ id: true });
 
 type Outcome = { merged: SyncedDocument } | { reason: string };
 
-interface Judgement {
+type Judgement = {
   verdicts: Verdict[];
   /** What must be stored. */
   changed: SyncedDocument[];
   newFeedbackIds: string[];
-}
+};
 
 export function idOf(pushed: unknown): string | undefined {
   return identifiedSchema.safeParse(pushed).data?.id;

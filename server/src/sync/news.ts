@@ -6,11 +6,11 @@ import type { DbTransaction } from '../db/database.ts';
 
 const CHANNEL = 'family_news';
 
-export interface Watch {
+export type Watch = {
   /** Resolves on news, after `PULL_WAIT_MS`, on `end`, or when the server closes. */
   ended: Promise<void>;
   end: () => void;
-}
+};
 
 /** PostgreSQL delivers this to every server process when the transaction commits. */
 export async function announce(trx: DbTransaction, familyId: string, headSeq: number): Promise<void> {

@@ -9,19 +9,19 @@ import { hasCommits, unknownCommit } from './seen-commits.ts';
 const PAGE_DOCUMENTS = 2_500;
 const PAGE_BYTES = 1024 ** 2;
 
-export interface Page {
+export type Page = {
   hasNews: boolean;
   /** A `PullReply`. */
   json: string;
-}
+};
 
-interface PageRow extends FamilyRow {
+type PageRow = FamilyRow & {
   hasSeenCommits: boolean;
   /** The documents' stored text, joined by commas. */
   bodies: string;
   lastSeq: number;
   hasMore: boolean;
-}
+};
 
 /**
  * One statement, so that access, the head and the documents all come from one snapshot. A page is a range of numbers:
