@@ -6,11 +6,11 @@ import { ArtFrame } from './art-frame.tsx';
 import { knownAvatarKey } from './avatars.ts';
 import { useScheme } from './use-scheme.ts';
 
-interface Props {
+type Props = {
   avatarKey: string;
   size: number;
   scheme?: Scheme;
-}
+};
 
 /** The animals are 32 units square, centred on a disc of 44. */
 export function Avatar({ avatarKey, size, scheme }: Props): ReactElement {

@@ -8,12 +8,12 @@ import { Picture } from './picture.tsx';
 
 export { CARD_BACKGROUNDS };
 
-interface Props {
+type Props = {
   /** A key of `CARD_BACKGROUNDS`. */
   background: string;
   width: number;
   height: number;
-}
+};
 
 /** The padding that keeps a card's text clear of the ornament. */
 export function cardPadding(width: number): { paddingTop: number; paddingBottom: number } {

@@ -1,26 +1,26 @@
 import type { Paint, Scheme } from './art-colors.ts';
 
 /** Pictures are plain data, so that the screen, the Lottie files and the app icon are all made from one source. */
-export interface Drawing {
+export type Drawing = {
   width: number;
   height: number;
   parts: Part[];
-}
+};
 
 export type Part = Shape | Group;
 
-export interface Shape {
+export type Shape = {
   path: string;
   paint: Paint;
   /** With a width the path is a round-ended line. Without one it is filled. */
   lineWidth?: number;
-}
+};
 
-export interface Group extends Placement {
+export type Group = Placement & {
   parts: Part[];
-}
+};
 
-export interface Placement {
+export type Placement = {
   x?: number;
   y?: number;
   /** Degrees, clockwise. */
@@ -31,7 +31,7 @@ export interface Placement {
   only?: Scheme;
   /** When, in an animation, the group starts to grow from its origin. A still picture ignores it. */
   growsAtMs?: number;
-}
+};
 
 export function fill(paint: Paint, ...paths: string[]): Shape {
   return { paint, path: paths.join('') };

@@ -4,11 +4,11 @@ import type { Scheme } from './art-colors.ts';
 import { LEVEL_DRAWINGS } from './drawings/levels.ts';
 import { Picture } from './picture.tsx';
 
-export interface LevelArtProps {
+export type LevelArtProps = {
   level: LevelName;
   size: number;
   scheme?: Scheme;
-}
+};
 
 export function LevelArt({ level, size, scheme }: LevelArtProps): ReactElement {
   return <Picture drawing={LEVEL_DRAWINGS[level]} width={size} scheme={scheme} />;

@@ -6,11 +6,11 @@ import { isGroup, visibleParts, type Drawing, type Part } from './drawing.ts';
 import { pathAttributes, transformAttribute } from './svg-attributes.ts';
 import { useScheme } from './use-scheme.ts';
 
-interface Props {
+type Props = {
   drawing: Drawing;
   width: number;
   scheme?: Scheme;
-}
+};
 
 /** Memoised, because a drawing has dozens of nodes and may sit beside a ticking timer. */
 export const Picture = memo(function Picture({ drawing, width, scheme }: Props): ReactElement {

@@ -6,13 +6,13 @@ import { ArtFrame } from './art-frame.tsx';
 import type { LottieFiles } from './lottie-files.ts';
 import { useScheme } from './use-scheme.ts';
 
-interface Props {
+type Props = {
   files: LottieFiles;
   /** The last frame, shown in place of the animation when the phone asks for reduced motion. */
   still: ReactElement;
   size: number;
   scheme?: Scheme;
-}
+};
 
 export function PlayOnce({ files, still, size, scheme }: Props): ReactElement {
   const shownScheme = useScheme(scheme);

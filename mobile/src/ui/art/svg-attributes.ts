@@ -1,14 +1,14 @@
 import { PAINTS, type Scheme } from './art-colors.ts';
 import type { Placement, Shape } from './drawing.ts';
 
-interface PathAttributes {
+type PathAttributes = {
   d: string;
   fill: string;
   stroke?: string;
   strokeWidth?: number;
   strokeLinecap?: 'round';
   strokeLinejoin?: 'round';
-}
+};
 
 export function pathAttributes({ path, paint, lineWidth }: Shape, scheme: Scheme): PathAttributes {
   const color = PAINTS[paint][scheme];

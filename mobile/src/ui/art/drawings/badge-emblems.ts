@@ -3,12 +3,12 @@ import { fill, line, type Part } from '../drawing.ts';
 import { star } from './paths.ts';
 
 /** Centred on its origin, about 40 units across. */
-export interface Emblem {
+export type Emblem = {
   painted: Part[];
   /** The same thing as a line drawing, waiting to be coloured in. */
   outline: string;
   ribbon: Paint;
-}
+};
 
 const FLAME_EDGE =
   'M1 -22C3 -12 15 -8 15 5C15 14 8 20 0 20S-15 14 -15 5C-15 -1 -12 -7 -9 -10Q-8 -6 -6 -4C-7 -12 -4 -18 1 -22Z';

@@ -4,10 +4,8 @@ import { BOOK, BOOKMARK, FLAME, HOURGLASS, type Emblem } from './badge-emblems.t
 import { LEAF_OUTLINE } from './garden.ts';
 import { circle, dashedRing, puff, sparkle, star } from './paths.ts';
 
-export const BADGE_KINDS = ['streak', 'time', 'excerpts', 'check-ins'] as const;
-export const BADGE_RANKS = [1, 2, 3] as const;
-export type BadgeKind = (typeof BADGE_KINDS)[number];
-export type BadgeRank = (typeof BADGE_RANKS)[number];
+export type BadgeKind = 'streak' | 'time' | 'excerpts' | 'check-ins';
+export type BadgeRank = 1 | 2 | 3;
 
 const EMBLEMS: Record<BadgeKind, Emblem> = { streak: FLAME, time: HOURGLASS, excerpts: BOOKMARK, 'check-ins': BOOK };
 

@@ -2,11 +2,11 @@ import type { Paint } from '../art-colors.ts';
 import type { Drawing, Part } from '../drawing.ts';
 
 /** A plain ground of any height, between two bands of ornament that keep their proportions. */
-export interface CardDesign {
+export type CardDesign = {
   ground: Paint;
   top: Drawing;
   bottom: Drawing;
-}
+};
 
 export const TOP_BAND = { width: 320, height: 60 };
 export const BOTTOM_BAND = { width: 320, height: 68 };
