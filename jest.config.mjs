@@ -34,7 +34,11 @@ function phone(platform, { watchPlugins, passWithNoTests, ...preset }) {
     transform: { ...assetTransforms, '\\.(m?js|jsx|tsx?)$': ['<rootDir>/mobile/test/jest/transformer.cjs', babel[1]] },
     transformIgnorePatterns: [`/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`],
     setupFiles: [...preset.setupFiles, '<rootDir>/mobile/test/jest/libraries.ts'],
-    setupFilesAfterEnv: ['<rootDir>/mobile/test/jest/fail-on-console.ts', '<rootDir>/mobile/test/jest/waiting.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/mobile/test/jest/fail-on-console.ts',
+      '<rootDir>/mobile/test/jest/waiting.ts',
+      '<rootDir>/mobile/test/jest/short-stacks.ts',
+    ],
   };
 }
 
@@ -61,6 +65,8 @@ export default {
   testTimeout: 120_000,
   // The default leaves a core idle, which on two cores doubles the time.
   maxWorkers: Math.min(availableParallelism(), 6),
+  // On a busy machine a worker that has held the whole app needs more than the usual half second to end.
+  workerGracefulExitTimeout: 5_000,
   projects: [
     screenTests('ios', ios),
     screenTests('android', android),
