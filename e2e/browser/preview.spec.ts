@@ -19,3 +19,12 @@ test('a reloaded preview opens on the last member, with the server out of reach'
 
   await expect(phone.getByText('Tree', { exact: true })).toBeVisible();
 });
+
+test('a screen of Me that a link opened leads back to Home', async ({ phone }) => {
+  await openSampleFamily(phone, 'Leo');
+  await phone.goto('/feedback');
+
+  await phone.getByRole('link', { name: /back$/ }).click();
+
+  await expect(phone.getByRole('heading', { name: 'Leo' })).toBeVisible();
+});

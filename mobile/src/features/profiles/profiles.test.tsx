@@ -129,6 +129,18 @@ describe('deleting a member', () => {
     await waitFor(() => expect(screen.queryByText('Mia')).not.toBeOnTheScreen());
   });
 
+  test('after deleting the active one from Me, picking another leads to their Home', async () => {
+    const phone = await openApp({ journal: [mia, dad] });
+    await goTo('/me');
+    await tap(/^Mia, Child/);
+    await tap('Delete member');
+    await phone.dialogs.answer('Delete');
+
+    await tap('Dad');
+
+    expect(await screen.findByRole('heading', { name: 'Dad' })).toBeOnTheScreen();
+  });
+
   test('those who read with them keep their minutes', async () => {
     const phone = await openEditorOf(dad, [mia, dad, aCheckIn({ readers: [dad, mia], minutes: 20 })]);
 

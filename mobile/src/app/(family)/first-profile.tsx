@@ -1,1 +1,0 @@
-export { FirstProfileScreen as default } from '../../features/profiles/profile-picker-screen.tsx';
