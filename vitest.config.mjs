@@ -10,5 +10,7 @@ export default defineConfig({
     hookTimeout: 60_000,
     // Every core, up to as many servers as PostgreSQL's usual 100 connections can carry.
     maxWorkers: Math.min(availableParallelism(), 4),
+    // Its hints are about sharing modules between test files, which we keep apart on purpose.
+    experimental: { diagnostics: false },
   },
 });
