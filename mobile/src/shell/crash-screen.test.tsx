@@ -8,21 +8,18 @@ import { testServices } from '../../test/stand-ins/test-services.tsx';
 beforeEach(() => void jest.spyOn(console, 'error').mockImplementation(() => undefined));
 afterEach(() => jest.mocked(console.error).mockRestore());
 
-/** The school log asks for the phone's locale as it draws, and this phone fails to give it. */
-async function crashSchoolLog() {
-  const services = testServices();
-  const workingLocale = services.locale;
-  const locale = jest.spyOn(services, 'locale');
-  await openApp({ journal: [mia, aCheckIn({ minutes: 20 })], services });
-  await screen.findByRole('button', { name: /^Unknown book/ });
+function BrokenPicker(): never {
+  throw new Error('Broken');
+}
 
-  locale.mockImplementation(() => {
-    if (new Error().stack.includes('school-log')) throw new Error('Broken');
-    return workingLocale();
-  });
+async function crashSchoolLog() {
+  const services = { ...testServices(), DateTimePicker: BrokenPicker };
+  await openApp({ journal: [mia, aCheckIn({ minutes: 20 })], services });
   await goTo('/school-log');
+
+  await tap(/^From, /);
   await screen.findByText('We lost our place');
-  return { services, mend: () => locale.mockImplementation(workingLocale) };
+  return services;
 }
 
 test('a crashed screen leads back, with nothing lost', async () => {
@@ -34,16 +31,15 @@ test('a crashed screen leads back, with nothing lost', async () => {
 });
 
 test('a crashed screen can be tried again', async () => {
-  const { mend } = await crashSchoolLog();
+  await crashSchoolLog();
 
-  mend();
   await tap('Try again');
 
   expect(await screen.findByText('Mia read 20 min')).toBeOnTheScreen();
 });
 
 test('a crash is reported', async () => {
-  const { services } = await crashSchoolLog();
+  const services = await crashSchoolLog();
 
   expect(services.monitor.reports).toMatchObject([{ area: 'screen' }]);
 });

@@ -2,7 +2,6 @@
 // not that a real store answers so.
 import type { StoreName } from '@journal/domain/api/purchases';
 import { vi } from 'vitest';
-import type { Iap } from '../../src/device/purchases/store-calls.ts';
 import { storePurchases } from '../../src/device/purchases/store-purchases.ts';
 
 export function appleProduct(id: string) {
@@ -47,7 +46,7 @@ export function purchasesOn(store: StoreName) {
 
   return {
     iap,
-    purchases: storePurchases({ store, loadIap: async () => iap as unknown as Iap, openLink: async () => true }),
+    purchases: storePurchases({ store, loadIap: async () => iap, openLink: async () => true }),
     emitPurchase: (fields?: object) => emit(iap.purchaseUpdatedListener, storePurchase(fields)),
     emitError: (code: string) => emit(iap.purchaseErrorListener, { code }),
   };

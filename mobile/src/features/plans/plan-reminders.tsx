@@ -65,7 +65,7 @@ function useTaps(): void {
   const onTap = useEffectEvent(switchTo.run);
   useEffect(() => reminders.onTap((memberId) => onTap(memberId)), [reminders]);
 
-  // The editor's route exists only once a member is active.
+  // The editor can be shown only once a member is active.
   useEffect(() => {
     if (!hasActiveMember || tap === answeredTap.current) return;
 
